@@ -1,0 +1,60 @@
+import { WEEKDAYS } from './enums';
+
+const DEFAULT_HOURS = { morning: 8, evening: 21, anytime: 12 };
+
+export function createReminder({ id, timeOfDay, days }) {
+  const hour = DEFAULT_HOURS[timeOfDay];
+  return { id, hour, minute: 0, days, enabled: true, osNotificationIds: [] };
+}
+
+/** All seven weekdays become one daily request (`weekday: null`), because iOS keeps only 64. */
+export function getReminderRequests({ id, name, archived, reminder }) {
+  if (archived || !reminder?.enabled) return [];
+  const { days, hour, minute } = reminder;
+  const weekdays = days.length === WEEKDAYS.length ? [null] : days;
+  return weekdays.map((weekday) => ({ routineId: id, weekday, hour, minute, title: name }));
+}
+
+/** Includes all of a routine's requests or none, so that no reminder fires on only some days. */
+export function planReminderRequests(routines, maxRequestCount) {
+  const requests = [];
+  const overflowRoutineIds = [];
+  for (const routine of routines) {
+    const routineRequests = getReminderRequests(routine);
+    if (requests.length + routineRequests.length <= maxRequestCount) {
+      requests.push(...routineRequests);
+    } else {
+      overflowRoutineIds.push(routine.id);
+    }
+  }
+  return { requests, overflowRoutineIds };
+}
+
+export function exceedsRequestLimit(routines, editedRoutine, maxRequestCount) {
+  const otherRoutines = routines.filter(({ id }) => id !== editedRoutine.id);
+  const plan = planReminderRequests([...otherRoutines, editedRoutine], maxRequestCount);
+  return plan.overflowRoutineIds.includes(editedRoutine.id);
+}
+
+function getRequestKey({ routineId, weekday, hour, minute, title }) {
+  return JSON.stringify([routineId, weekday, hour, minute, title]);
+}
+
+/** A request from another time zone is stale: Android does not recompute its alarm time. */
+export function diffReminderRequests(expectedRequests, scheduledRequests, timeZone) {
+  const missingByKey = new Map(
+    expectedRequests.map((request) => [getRequestKey(request), request]),
+  );
+  const validRequests = [];
+  const staleIds = [];
+  for (const request of scheduledRequests) {
+    const requestKey = getRequestKey(request);
+    if (request.timeZone === timeZone && missingByKey.has(requestKey)) {
+      missingByKey.delete(requestKey);
+      validRequests.push(request);
+    } else {
+      staleIds.push(request.id);
+    }
+  }
+  return { validRequests, staleIds, missingRequests: [...missingByKey.values()] };
+}

@@ -1,0 +1,51 @@
+import { findRoutineLog } from './dayRecords';
+import { CATEGORIES, VERSIONS } from './enums';
+import { sumPoints } from './points';
+
+function summarizeDay({ date, logs, isUnreadable = false }) {
+  const pointsByVersion = Object.fromEntries(
+    VERSIONS.map((version) => [version, sumPoints(logs.filter((log) => log.version === version))]),
+  );
+  return { dateKey: date, points: sumPoints(logs), pointsByVersion, isUnreadable };
+}
+
+function getCategoryTotals(logs) {
+  return CATEGORIES.map((category) => ({
+    category,
+    points: sumPoints(logs.filter((log) => log.category === category)),
+  }))
+    .filter((total) => total.points > 0)
+    .sort((first, second) => second.points - first.points);
+}
+
+export function summarizeWeek(dayRecords) {
+  const logs = dayRecords.flatMap((dayRecord) => dayRecord.logs);
+  const restCount = logs.filter((log) => log.version === 'skipped').length;
+  return {
+    days: dayRecords.map(summarizeDay),
+    loggedDayCount: dayRecords.filter((dayRecord) => dayRecord.logs.length > 0).length,
+    points: sumPoints(logs),
+    completionCount: logs.length - restCount,
+    restCount,
+    categoryTotals: getCategoryTotals(logs),
+  };
+}
+
+/**
+ * Returns one row for each routine logged in `dayRecords`, named by its newest log. Rows follow
+ * `orderedRoutineIds`; deleted routines come last.
+ */
+export function getRoutineGridRows(dayRecords, orderedRoutineIds) {
+  const logs = dayRecords.flatMap((dayRecord) => dayRecord.logs);
+  const namesById = new Map(logs.map((log) => [log.routineId, log.routineName]));
+  return [...new Set([...orderedRoutineIds, ...namesById.keys()])]
+    .filter((routineId) => namesById.has(routineId))
+    .map((routineId) => ({
+      routineId,
+      name: namesById.get(routineId),
+      cells: dayRecords.map((dayRecord) => ({
+        dateKey: dayRecord.date,
+        version: findRoutineLog(dayRecord, routineId)?.version ?? null,
+      })),
+    }));
+}
