@@ -1,9 +1,10 @@
 /** An expected failure. `code` selects the user-facing text; `message` is for developers. */
 export class AppError extends Error {
-  constructor(code, message) {
+  constructor(code, message, details = {}) {
     super(message);
     this.name = 'AppError';
     this.code = code;
+    this.details = details;
   }
 }
 

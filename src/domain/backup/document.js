@@ -52,11 +52,11 @@ function validateInput(schema, input) {
   throw new AppError('backupDamaged', `${v.getDotPath(issues[0]) ?? 'root'}: ${issues[0].message}`);
 }
 
-function parseJson(text) {
+function parseJson(bytes) {
   try {
-    return JSON.parse(text);
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
-    throw new AppError('backupDamaged', `backup text of length ${text.length} is not valid JSON`);
+    throw new AppError('backupDamaged', `backup of ${bytes.length} bytes is not UTF-8 JSON`);
   }
 }
 
@@ -76,22 +76,23 @@ export function assertSupportedVersion(schemaVersion) {
   }
 }
 
-/** Validates a parsed backup file and returns its manifest, settings and nested records. */
-export function readBackupDocument(input) {
+/** Validates a backup file and returns its manifest, settings and nested records. */
+export function parseBackupFile(bytes) {
+  const input = parseJson(bytes);
   assertSupportedVersion(validateInput(versionSchema, input).manifest.schemaVersion);
   const { manifest, settings, ...tables } = validateInput(documentSchema, input);
   return { manifest, settings, records: validateInput(recordsSchema, nestTables(tables)) };
 }
 
-export function parseBackupText(text) {
-  return readBackupDocument(parseJson(text));
-}
-
-export function createBackupDocument({ records, settings, createdAt, deviceLabel }) {
+/** Throws for a file that a restore would refuse. */
+export function createBackupFile({ records, settings, createdAt, deviceLabel }) {
   const tables = flattenRecords(records);
   const counts = Object.fromEntries(COUNTED_TABLES.map((name) => [name, tables[name].length]));
   const manifest = { schemaVersion: SCHEMA_VERSION, createdAt, deviceLabel, counts };
   // `records` passed the record schemas when it was loaded. documentSchema applies the remaining
   // checks of a restore, and keeps only the theme and layout of `settings`.
-  return validateInput(documentSchema, { manifest, settings, ...tables });
+  const document = validateInput(documentSchema, { manifest, settings, ...tables });
+  const bytes = new TextEncoder().encode(JSON.stringify(document));
+  assertBackupSize(bytes.length);
+  return { manifest, bytes };
 }

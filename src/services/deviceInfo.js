@@ -1,0 +1,19 @@
+import { nativeApplicationVersion } from 'expo-application';
+import { modelName } from 'expo-device';
+import { getCalendars, getLocales } from 'expo-localization';
+
+export const deviceInfo = {
+  appVersion: nativeApplicationVersion,
+  // The model, because the device name often contains its owner's name.
+  deviceLabel: modelName ?? 'Phone',
+
+  getLocale() {
+    const { firstWeekday, uses24hourClock } = getCalendars()[0];
+    return {
+      languageTag: getLocales()[0].languageTag,
+      // expo-localization numbers weekdays 1-7; the app uses 0-6.
+      firstWeekday: firstWeekday - 1,
+      uses24HourClock: uses24hourClock,
+    };
+  },
+};

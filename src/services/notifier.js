@@ -1,0 +1,98 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL_ID = 'reminders';
+const REMINDER_BODY = 'A moment for you, whenever it suits. Any version counts.';
+
+function toPermissionStatus({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  // Android can report status "denied" before the first prompt, so canAskAgain decides.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function createTrigger(weekday, hour, minute) {
+  const time = { hour, minute, channelId: CHANNEL_ID };
+  if (weekday === null) return { type: 'daily', ...time };
+  // expo-notifications numbers weekdays 1-7; Reminder.days uses 0-6.
+  return { type: 'weekly', weekday: weekday + 1, ...time };
+}
+
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Routine reminders',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export function createNotifier(clock) {
+  // Without a handler, a notification that arrives in the foreground is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    maxRequestCount: Platform.OS === 'ios' ? 64 : 500,
+
+    async getPermissionStatus() {
+      return toPermissionStatus(await Notifications.getPermissionsAsync());
+    },
+
+    async requestPermission() {
+      // Android 13 shows the prompt only after a channel exists.
+      await createChannel();
+      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+    },
+
+    /** Returns the request id. A null `weekday` repeats daily. */
+    async schedule(routineId, weekday, hour, minute, title) {
+      await createChannel();
+      // Each platform reports triggers in its own shape; `data` reads back the same on both.
+      const request = { routineId, weekday, hour, minute, timeZone: clock.getLocalTime().timeZone };
+      return Notifications.scheduleNotificationAsync({
+        content: {
+          title,
+          body: REMINDER_BODY,
+          sound: true,
+          data: { request: JSON.stringify(request) },
+        },
+        trigger: createTrigger(weekday, hour, minute),
+      });
+    },
+
+    async cancel(ids) {
+      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+    },
+
+    /** Removes pending requests and delivered notifications. */
+    async clearNotifications() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
+    async listScheduledRequests() {
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(parseRequest);
+    },
+
+    /** Calls `listener(routineId)` for each tap, including one that launched the app. */
+    addResponseListener(listener) {
+      function handleResponse(response) {
+        Notifications.clearLastNotificationResponse();
+        listener(parseRequest(response.notification.request).routineId);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return subscription;
+    },
+  };
+}
+
+function parseRequest({ identifier, content }) {
+  return { ...JSON.parse(content.data.request), id: identifier, title: content.title };
+}
