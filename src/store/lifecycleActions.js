@@ -1,0 +1,71 @@
+import { shallow } from 'zustand/shallow';
+import { ignoreError } from '../domain/errors';
+import { exceedsBackgroundTimeout } from '../domain/lock';
+
+const CLOCK_POLL_INTERVAL_MS = 5000;
+
+export function createLifecycleActions({ services, set, get }) {
+  const { appState, clock, deviceInfo, notifier } = services;
+  let backgroundStart = null;
+
+  async function refreshLocalTime() {
+    const previous = get().localTime;
+    const localTime = clock.getLocalTime();
+    if (shallow(previous, localTime)) return;
+    set({ localTime });
+    if (localTime.timeZone !== previous.timeZone) await get().actions.reconcileReminders();
+  }
+
+  // The wall clock can be changed and the monotonic clock pauses during sleep, so both are read.
+  function hasBackgroundTimedOut() {
+    return (
+      backgroundStart !== null &&
+      (exceedsBackgroundTimeout(clock.getNow().getTime() - backgroundStart.wallClockMs) ||
+        exceedsBackgroundTimeout(clock.getMonotonicMs() - backgroundStart.monotonicMs))
+    );
+  }
+
+  function handleForeground() {
+    // One update, so that no frame renders between the privacy overlay and the lock screen.
+    set({ isAppActive: true, isAuthenticated: get().isAuthenticated && !hasBackgroundTimedOut() });
+    backgroundStart = null;
+
+    // Any of these can have changed in system settings.
+    const locale = deviceInfo.getLocale();
+    if (!shallow(get().locale, locale)) set({ locale });
+    refreshLocalTime();
+    get().actions.refreshLockState();
+    get().actions.reconcileReminders();
+  }
+
+  function handleAppStateChange(status) {
+    if (status === 'active') return handleForeground();
+    if (status === 'background') {
+      backgroundStart ??= {
+        wallClockMs: clock.getNow().getTime(),
+        monotonicMs: clock.getMonotonicMs(),
+      };
+    }
+    set({ isAppActive: false });
+  }
+
+  /** Loads stored state and subscribes to system events. Returns the unsubscribe function. */
+  function startApp() {
+    const { actions } = get();
+    actions.loadStoredState();
+    actions.refreshLockState();
+    actions.deleteTemporaryPhotos().catch(ignoreError);
+
+    const clockTimer = setInterval(refreshLocalTime, CLOCK_POLL_INTERVAL_MS);
+    const subscriptions = [
+      appState.addEventListener('change', handleAppStateChange),
+      notifier.addResponseListener((routineId) => set({ tappedReminderRoutineId: routineId })),
+    ];
+    return function stopApp() {
+      clearInterval(clockTimer);
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
+  }
+
+  return { startApp };
+}

@@ -1,0 +1,15 @@
+export function selectIsLocked(state) {
+  return state.settings.lockEnabled && !state.isAuthenticated;
+}
+
+export function selectCanUseBiometrics(state) {
+  return state.settings.biometricEnabled && state.biometricType !== null;
+}
+
+export function selectTodayDateKey(state) {
+  return state.localTime.dateKey;
+}
+
+export function selectIsBackupJobRunning(state) {
+  return state.backupJob?.status === 'running';
+}
