@@ -1,7 +1,8 @@
 import { getWeekday } from './dates';
 import { findRoutineLog } from './dayRecords';
 import { TIMES_OF_DAY } from './enums';
-import { sortByOrder } from './ordering';
+import { MAX_ROUTINE_COUNT } from './limits';
+import { sortByOrder } from './lists';
 
 const LATE_NIGHT_END_HOUR = 4;
 
@@ -43,6 +44,10 @@ export function getLateNightRoutines(routines, yesterdayRecord, hour) {
   return getUnloggedRoutines(routines, yesterdayRecord).filter(
     (routine) => routine.timeOfDay === 'evening',
   );
+}
+
+export function hasReachedRoutineLimit(routines) {
+  return routines.length >= MAX_ROUTINE_COUNT;
 }
 
 export function getNextOrder(routines) {

@@ -1,4 +1,4 @@
-import { sortByOrder } from './ordering';
+import { sortByOrder } from './lists';
 
 /** Light falls back to the first step when no step has `lightIncluded`. */
 export function getVersionSteps(steps, version) {

@@ -1,11 +1,14 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { modelName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
+import { PixelRatio } from 'react-native';
 
 export const deviceInfo = {
   appVersion: nativeApplicationVersion,
   // The model, because the device name often contains its owner's name.
   deviceLabel: modelName ?? 'Phone',
+
+  getFontScale: () => PixelRatio.getFontScale(),
 
   getLocale() {
     const { firstWeekday, uses24hourClock } = getCalendars()[0];

@@ -33,6 +33,7 @@ export function createAppStore(services) {
 
       localTime: services.clock.getLocalTime(),
       locale: services.deviceInfo.getLocale(),
+      fontScale: services.deviceInfo.getFontScale(),
       isAppActive: services.appState.currentState !== 'background',
 
       isAuthenticated: false,

@@ -33,6 +33,7 @@ export function createLifecycleActions({ services, set, get }) {
     // Any of these can have changed in system settings.
     const locale = deviceInfo.getLocale();
     if (!shallow(get().locale, locale)) set({ locale });
+    set({ fontScale: deviceInfo.getFontScale() });
     refreshLocalTime();
     get().actions.refreshLockState();
     get().actions.reconcileReminders();

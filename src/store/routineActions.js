@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { AppError } from '../domain/errors';
-import { MAX_ROUTINE_COUNT } from '../domain/limits';
-import { getNextOrder } from '../domain/routines';
+import { getNextOrder, hasReachedRoutineLimit } from '../domain/routines';
 
 /** Saves the fields that `getChanges({ routines, deletedRoutines })` returns. */
 export function writeRoutineList({ set, get, enqueueWrite }, getChanges) {
@@ -25,7 +24,7 @@ export function createRoutineActions(context) {
 
   function createRoutine(fields) {
     return writeAndReconcile(({ routines }) => {
-      if (routines.length >= MAX_ROUTINE_COUNT) {
+      if (hasReachedRoutineLimit(routines)) {
         throw new AppError('routineLimit', `routine count ${routines.length} is at the limit`);
       }
       const createdAt = getTimestamp();

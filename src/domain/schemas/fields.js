@@ -41,7 +41,7 @@ export function createTextSchema(maxLength) {
     v.check(
       // text.length is an upper bound of the code point count and costs nothing to read.
       (text) => text.length <= maxLength || countCodePoints(text) <= maxLength,
-      `There is room for ${maxLength} characters here. Shorten it a little to save.`,
+      `There is room for ${maxLength} characters.`,
     ),
   );
 }

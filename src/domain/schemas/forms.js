@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { assignOrder } from '../ordering';
+import { assignOrder } from '../lists';
 import { checkInSchema, logSchema, routineSchema, stepSchema, stepsSchema } from './records';
 
 // Form schemas normalize typed input and then apply the record schemas' rules.

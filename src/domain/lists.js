@@ -13,6 +13,10 @@ export function moveItem(items, fromIndex, toIndex) {
   return result;
 }
 
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 /** Replaces the record that has the same id, or appends it. */
 export function upsertById(records, record) {
   return records.some(({ id }) => id === record.id)

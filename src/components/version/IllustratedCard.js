@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createStylesHook, usePalette } from '../../hooks/usePalette';
+import { radius, spacing } from '../../styles/spacing';
+import { VersionIllustration } from '../artwork/VersionIllustration';
+import { AppText } from '../common/AppText';
+
+export function IllustratedCard({ version, headline, line, children }) {
+  const styles = useStyles();
+  const colors = usePalette()[version];
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.tint }]}>
+      <VersionIllustration version={version} />
+      <View style={[styles.content, isLargeText ? styles.aboveArtwork : styles.besideArtwork]}>
+        <AppText variant="heading" role="heading" color={colors.text}>
+          {headline}
+        </AppText>
+        <AppText variant="small" style={styles.line}>
+          {line}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  card: {
+    minHeight: 190,
+    borderRadius: radius.large,
+    borderWidth: 2,
+    borderColor: palette.outlineWidth ? palette.border : palette.surface,
+    boxShadow: palette.cardShadow,
+    overflow: 'hidden',
+  },
+  content: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.xl },
+  besideArtwork: { width: '70%', paddingRight: 0, paddingBottom: spacing.page },
+  aboveArtwork: { paddingBottom: '48%' },
+  line: { marginBottom: spacing.sm },
+}));

@@ -1,0 +1,59 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { getSaveErrorMessage } from '../copy/errorText';
+import { useExclusiveTask } from './useExclusiveTask';
+import { useFeedback } from './useFeedback';
+
+const DISCARD_DIALOG = {
+  title: 'Discard your changes?',
+  message: 'What you added here hasn’t been saved yet.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * A form that fills a screen. It asks before discarding input, treats a double tap as one submit,
+ * and keeps its input when saving fails.
+ */
+export function useScreenForm({ schema, defaultValues, hasOtherChanges = false }) {
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
+  const form = useForm({
+    defaultValues,
+    resolver: valibotResolver(schema),
+    shouldFocusError: false,
+  });
+  const { isDirty, submitCount } = form.formState;
+  const [runTask, isSaving] = useExclusiveTask();
+  const [saveError, setSaveError] = useState(null);
+  const [isClosing, setIsClosing] = useState(false);
+
+  usePreventRemove((isDirty || hasOtherChanges) && !isClosing, async ({ data }) => {
+    if (await requestConfirmation(DISCARD_DIALOG)) navigation.dispatch(data.action);
+  });
+
+  // In an effect, so that usePreventRemove has been disabled first.
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
+
+  /** Runs `task` once at a time and reports its rejection in `saveError`. */
+  async function runSave(task) {
+    if (isClosing) return;
+    setSaveError(null);
+    await runTask(task).catch((error) => setSaveError(getSaveErrorMessage(error.code)));
+  }
+
+  return {
+    form,
+    submitCount,
+    isSaving,
+    saveError,
+    runSave,
+    submitForm: (onValid) => runSave(form.handleSubmit(onValid)),
+    closeScreen: () => setIsClosing(true),
+  };
+}
