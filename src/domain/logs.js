@@ -1,6 +1,14 @@
 import { calculatePoints } from './points';
 import { getDoneStepIds } from './steps';
 
+const EMPTY_FORM_VALUES = { checkedStepIds: [], note: '', photos: [] };
+
+/** `log` is undefined for a routine that has not been logged. */
+export function getLogFormValues(log) {
+  if (!log) return EMPTY_FORM_VALUES;
+  return { checkedStepIds: log.stepsDone, note: log.note, photos: log.photos };
+}
+
 /** Applies a draft and scores it from the log's own snapshot, never from the current routine. */
 export function applyLogDraft(log, { version, checkedStepIds, note, photos }) {
   return {
@@ -25,5 +33,5 @@ export function createLog({ id, routine, dateKey, createdAt, draft }) {
     date: dateKey,
     createdAt,
   };
-  return applyLogDraft(snapshot, { checkedStepIds: [], note: '', photos: [], ...draft });
+  return applyLogDraft(snapshot, { ...EMPTY_FORM_VALUES, ...draft });
 }

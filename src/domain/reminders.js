@@ -1,3 +1,4 @@
+import { areSameWeekdays } from './dates';
 import { WEEKDAYS } from './enums';
 
 const DEFAULT_HOURS = { morning: 8, evening: 21, anytime: 12 };
@@ -5,6 +6,13 @@ const DEFAULT_HOURS = { morning: 8, evening: 21, anytime: 12 };
 export function createReminder({ id, timeOfDay, days }) {
   const hour = DEFAULT_HOURS[timeOfDay];
   return { id, hour, minute: 0, days, enabled: true, osNotificationIds: [] };
+}
+
+/** A reminder follows the routine's days for as long as the two are equal. */
+export function followRoutineDays(reminder, previousDays, days) {
+  return reminder && areSameWeekdays(reminder.days, previousDays)
+    ? { ...reminder, days }
+    : reminder;
 }
 
 /** All seven weekdays become one daily request (`weekday: null`), because iOS keeps only 64. */
@@ -15,11 +23,17 @@ export function getReminderRequests({ id, name, archived, reminder }) {
   return weekdays.map((weekday) => ({ routineId: id, weekday, hour, minute, title: name }));
 }
 
-/** Includes all of a routine's requests or none, so that no reminder fires on only some days. */
+/**
+ * Includes all of a routine's requests or none, so that no reminder fires on only some days. The
+ * most recently saved routine overflows first, so an edit never displaces another reminder.
+ */
 export function planReminderRequests(routines, maxRequestCount) {
   const requests = [];
   const overflowRoutineIds = [];
-  for (const routine of routines) {
+  const oldestFirst = [...routines].sort(
+    (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+  );
+  for (const routine of oldestFirst) {
     const routineRequests = getReminderRequests(routine);
     if (requests.length + routineRequests.length <= maxRequestCount) {
       requests.push(...routineRequests);
@@ -32,8 +46,8 @@ export function planReminderRequests(routines, maxRequestCount) {
 
 export function exceedsRequestLimit(routines, editedRoutine, maxRequestCount) {
   const otherRoutines = routines.filter(({ id }) => id !== editedRoutine.id);
-  const plan = planReminderRequests([...otherRoutines, editedRoutine], maxRequestCount);
-  return plan.overflowRoutineIds.includes(editedRoutine.id);
+  const { requests } = planReminderRequests(otherRoutines, maxRequestCount);
+  return requests.length + getReminderRequests(editedRoutine).length > maxRequestCount;
 }
 
 function getRequestKey({ routineId, weekday, hour, minute, title }) {

@@ -6,6 +6,10 @@ export function selectCanUseBiometrics(state) {
   return state.settings.biometricEnabled && state.biometricType !== null;
 }
 
+export function selectIsCompactLayout(state) {
+  return state.settings.layout === 'compact';
+}
+
 export function selectTodayDateKey(state) {
   return state.localTime.dateKey;
 }

@@ -8,7 +8,9 @@ import { Touchable } from './Touchable';
 const TONES = {
   primary: 'onAccent',
   secondary: 'text',
+  surface: 'text',
   muted: 'text',
+  rest: 'surface',
   danger: 'danger',
   link: 'accentText',
 };
@@ -50,6 +52,7 @@ const useStyles = createStylesHook((palette) => {
     borderColor: palette.border,
     borderWidth: 1.5,
   };
+  const filled = { borderColor: palette.border, borderWidth: palette.outlineWidth };
   return {
     button: {
       flexDirection: 'row',
@@ -67,11 +70,9 @@ const useStyles = createStylesHook((palette) => {
     compact: { minHeight: MIN_TARGET_SIZE, borderRadius: radius.card },
     secondary: outlined,
     danger: outlined,
-    muted: {
-      backgroundColor: palette.surfaceMuted,
-      borderColor: palette.border,
-      borderWidth: palette.outlineWidth,
-    },
+    surface: { ...filled, backgroundColor: palette.surface },
+    muted: { ...filled, backgroundColor: palette.surfaceMuted },
+    rest: { backgroundColor: palette.skipped.text },
     link: { paddingHorizontal: 0, borderRadius: 0 },
   };
 });

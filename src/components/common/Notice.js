@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/usePalette';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
@@ -6,8 +7,9 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
 /** A tinted explanation. `colors` is a version's colors; `action` is `{ label, onPress }`. */
-export function Notice({ icon, leading, title, message, colors, action }) {
+export function Notice({ icon, leading, title, message, colors, action, isAnnounced = false }) {
   const styles = useStyles();
+  useAnnouncement(isAnnounced && title);
   return (
     <Row gap="md" style={[styles.notice, colors && { backgroundColor: colors.tint }]}>
       {leading ?? <Icon name={icon} size={20} tone="accentText" color={colors?.text} />}

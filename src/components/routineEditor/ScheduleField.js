@@ -1,0 +1,31 @@
+import { useController } from 'react-hook-form';
+import { TIME_OF_DAY_LABELS } from '../../copy/labels';
+import { followRoutineDays } from '../../domain/reminders';
+import { Card } from '../common/Card';
+import { FieldError } from '../common/ErrorText';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { WeekdayPicker } from './WeekdayPicker';
+
+export function ScheduleField({ control }) {
+  const { field: timeOfDayField } = useController({ control, name: 'timeOfDay' });
+  const { field: daysField, fieldState } = useController({ control, name: 'days' });
+  const { field: reminderField } = useController({ control, name: 'reminder' });
+
+  function changeDays(days) {
+    reminderField.onChange(followRoutineDays(reminderField.value, daysField.value, days));
+    daysField.onChange(days);
+  }
+
+  return (
+    <Card title="When">
+      <SegmentedControl
+        label="Time of day"
+        optionLabels={TIME_OF_DAY_LABELS}
+        value={timeOfDayField.value}
+        onChange={timeOfDayField.onChange}
+      />
+      <WeekdayPicker days={daysField.value} onChange={changeDays} />
+      {fieldState.error && <FieldError message={fieldState.error.message} />}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { ErrorText } from '../../components/common/ErrorText';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { LogNoteField, LogSubtitle, VersionSteps } from '../../components/logs/LogFields';
+import { VersionTiles } from '../../components/logs/VersionTiles';
+import { PhotoField } from '../../components/photos/PhotoField';
+import { getLogFormValues } from '../../domain/logs';
+import { logFormSchema } from '../../domain/schemas/forms';
+import { useActions, useRoutine } from '../../hooks/useAppStore';
+import { useDayRecord } from '../../hooks/useDayRecords';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useScreenForm } from '../../hooks/useScreenForm';
+import { spacing } from '../../styles/spacing';
+
+const DELETE_DIALOG = {
+  title: 'Delete this log?',
+  message: 'Its note and photos will be removed from this phone too.',
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
+
+export function LogDetailScreen({ navigation, route }) {
+  const { dateKey, logId } = route.params;
+  const { updateLog, deleteLogs } = useActions();
+  const { requestConfirmation, showToast } = useFeedback();
+  const dayRecord = useDayRecord(dateKey);
+  // Fixed at mount, so that the screen still renders while it closes after a delete.
+  const [log] = useState(() => dayRecord.logs.find(({ id }) => id === logId));
+  const isRoutineDeleted = !useRoutine(log.routineId);
+  const [version, setVersion] = useState(log.version);
+  const { form, submitForm, runSave, submitCount, isSaving, saveError, closeScreen } =
+    useScreenForm({
+      schema: logFormSchema,
+      defaultValues: getLogFormValues(log),
+      hasOtherChanges: version !== log.version,
+    });
+  const photos = useWatch({ control: form.control, name: 'photos' });
+
+  async function saveChanges(values) {
+    await updateLog({ dateKey, logId, draft: { ...values, version } });
+    showToast('Changes saved');
+    closeScreen();
+  }
+
+  async function confirmDelete() {
+    if (!(await requestConfirmation(DELETE_DIALOG))) return;
+    await deleteLogs(dateKey, [logId]);
+    showToast('Log deleted');
+    closeScreen();
+  }
+
+  const deleteButton = (
+    <IconButton icon="trash-outline" label="Delete log" onPress={() => runSave(confirmDelete)} />
+  );
+
+  const compareButton = photos.length > 0 && (
+    <Button
+      label="Compare"
+      variant="link"
+      style={{ marginVertical: -spacing.md }}
+      onPress={() => navigation.navigate('Compare', { routineId: log.routineId, dateKey, photos })}
+    />
+  );
+
+  const footer = (
+    <>
+      <ErrorText message={saveError} />
+      <Button label="Save changes" isBusy={isSaving} onPress={() => submitForm(saveChanges)} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={log.routineName} onClose={navigation.goBack} action={deleteButton} />
+      }
+      footer={footer}
+      submitCount={submitCount}
+    >
+      <LogSubtitle dateKey={dateKey} category={log.category} isRoutineDeleted={isRoutineDeleted} />
+      <VersionTiles
+        steps={log.steps}
+        routinePoints={log.routinePoints}
+        value={version}
+        onChange={setVersion}
+      />
+      <VersionSteps control={form.control} steps={log.steps} version={version} />
+      <Card title="Photos" accessory={compareButton}>
+        <PhotoField form={form} dateKey={dateKey} />
+      </Card>
+      <LogNoteField control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { Button } from '../../components/common/Button';
+import { ErrorText } from '../../components/common/ErrorText';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { TextField } from '../../components/common/TextField';
+import { CategoryField } from '../../components/routineEditor/CategoryField';
+import { PointsField } from '../../components/routineEditor/PointsField';
+import { ReminderField } from '../../components/routineEditor/ReminderField';
+import { ScheduleField } from '../../components/routineEditor/ScheduleField';
+import { StepsField } from '../../components/routineEditor/StepsField';
+import { WEEKDAYS } from '../../domain/enums';
+import { MAX_ROUTINE_NAME_LENGTH } from '../../domain/limits';
+import { sortByOrder } from '../../domain/lists';
+import { routineFormSchema } from '../../domain/schemas/forms';
+import { useActions, useRoutine } from '../../hooks/useAppStore';
+import { useScreenForm } from '../../hooks/useScreenForm';
+import { createDraftStep } from '../../hooks/useStepEditor';
+
+function getDefaultValues(routine) {
+  if (routine) return { ...routine, steps: sortByOrder(routine.steps) };
+  return {
+    name: '',
+    category: 'skincare',
+    timeOfDay: 'morning',
+    days: WEEKDAYS,
+    points: 3,
+    steps: [createDraftStep()],
+    reminder: null,
+  };
+}
+
+export function RoutineEditorScreen({ navigation, route }) {
+  const { routineId } = route.params;
+  const { createRoutine, updateRoutine } = useActions();
+  const routine = useRoutine(routineId);
+  const [defaultValues] = useState(() => getDefaultValues(routine));
+  const { form, submitForm, submitCount, isSaving, saveError, closeScreen } = useScreenForm({
+    schema: routineFormSchema,
+    defaultValues,
+  });
+  const { control } = form;
+
+  async function saveRoutine(fields) {
+    await (routine ? updateRoutine(routineId, fields) : createRoutine(fields));
+    closeScreen();
+  }
+
+  const title = routine ? 'Edit routine' : 'New routine';
+  const footer = (
+    <>
+      <ErrorText message={saveError} />
+      <Button label="Save routine" isBusy={isSaving} onPress={() => submitForm(saveRoutine)} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} isModal onClose={navigation.goBack} />}
+      footer={footer}
+      submitCount={submitCount}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="What would you call it?"
+        maxLength={MAX_ROUTINE_NAME_LENGTH}
+      />
+      <CategoryField control={control} />
+      <ScheduleField control={control} />
+      <StepsField control={control} />
+      <PointsField control={control} />
+      <ReminderField form={form} routineId={routineId} />
+    </Screen>
+  );
+}
