@@ -57,5 +57,11 @@ export function getScaleWord(scale, value) {
 
 export const NOTIFICATIONS_OFF_TEXT = 'Notifications off in system settings';
 
+export const NOTIFICATION_STATUS_LABELS = {
+  granted: 'Allowed',
+  denied: NOTIFICATIONS_OFF_TEXT,
+  undetermined: 'Not turned on yet',
+};
+
 export const NON_MEDICAL_NOTICE =
   'Enoughly is not a medical tool and gives no medical advice. When things feel heavy, a doctor or someone you trust can help.';

@@ -15,9 +15,14 @@ export function followRoutineDays(reminder, previousDays, days) {
     : reminder;
 }
 
+export function hasActiveReminder({ archived, reminder }) {
+  return !archived && Boolean(reminder?.enabled);
+}
+
 /** All seven weekdays become one daily request (`weekday: null`), because iOS keeps only 64. */
-export function getReminderRequests({ id, name, archived, reminder }) {
-  if (archived || !reminder?.enabled) return [];
+export function getReminderRequests(routine) {
+  if (!hasActiveReminder(routine)) return [];
+  const { id, name, reminder } = routine;
   const { days, hour, minute } = reminder;
   const weekdays = days.length === WEEKDAYS.length ? [null] : days;
   return weekdays.map((weekday) => ({ routineId: id, weekday, hour, minute, title: name }));

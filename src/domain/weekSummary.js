@@ -2,6 +2,9 @@ import { findRoutineLog } from './dayRecords';
 import { CATEGORIES, VERSIONS } from './enums';
 import { sumPoints } from './points';
 
+// A 1-point segment gets at least this share of the busiest day's bar.
+const MIN_SEGMENT_SHARE = 0.16;
+
 function summarizeDay({ date, logs, isUnreadable = false }) {
   const pointsByVersion = Object.fromEntries(
     VERSIONS.map((version) => [version, sumPoints(logs.filter((log) => log.version === version))]),
@@ -29,6 +32,23 @@ export function summarizeWeek(dayRecords) {
     restCount,
     categoryTotals: getCategoryTotals(logs),
   };
+}
+
+/** Returns `{ dateKey, full, light, skipped }` for each day, as fractions of the chart height. */
+export function getBarFractions(days) {
+  const minSegmentSize = Math.max(...days.map((day) => day.points)) * MIN_SEGMENT_SHARE;
+  const getSegmentSize = (day, version) =>
+    day.pointsByVersion[version] > 0 ? Math.max(day.pointsByVersion[version], minSegmentSize) : 0;
+  const getBarSize = (day) =>
+    VERSIONS.reduce((total, version) => total + getSegmentSize(day, version), 0);
+  const maxBarSize = Math.max(1, ...days.map(getBarSize));
+
+  return days.map((day) => ({
+    dateKey: day.dateKey,
+    ...Object.fromEntries(
+      VERSIONS.map((version) => [version, getSegmentSize(day, version) / maxBarSize]),
+    ),
+  }));
 }
 
 /**

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { findRoutineLog, getDayPhotos, subtractPhotos } from '../domain/dayRecords';
 import { AppError } from '../domain/errors';
-import { applyLogDraft, createLog } from '../domain/logs';
 import { upsertById } from '../domain/lists';
+import { applyLogDraft, createLog } from '../domain/logs';
 import { assertLoggableDate, writeDayRecord } from './dayActions';
 import { deletePhotoFiles, DRAFT_DIRECTORY_NAME } from './photoActions';
 

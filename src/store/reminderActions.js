@@ -1,11 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { shiftDateKey } from '../domain/dates';
 import { ignoreError } from '../domain/errors';
-import {
-  diffReminderRequests,
-  getReminderRequests,
-  planReminderRequests,
-} from '../domain/reminders';
+import { diffReminderRequests, hasActiveReminder, planReminderRequests } from '../domain/reminders';
 import { getLateNightRoutines } from '../domain/routines';
 import { writeRoutineList } from './routineActions';
 import { createSerialQueue } from './serialQueue';
@@ -69,7 +65,7 @@ export function createReminderActions(context) {
   }
 
   function getRoutineIdsWithReminders() {
-    const routines = get().routines.filter((routine) => getReminderRequests(routine).length > 0);
+    const routines = get().routines.filter(hasActiveReminder);
     return routines.map((routine) => routine.id);
   }
 

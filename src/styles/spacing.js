@@ -1,4 +1,14 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, page: 40 };
+export const spacing = {
+  none: 0,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  section: 32,
+  page: 40,
+};
 
 export const radius = { input: 14, button: 18, card: 22, large: 28, pill: 999 };
 

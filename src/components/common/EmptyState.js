@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -6,7 +7,8 @@ import { IconBadge } from './IconBadge';
 import { Column } from './Layout';
 
 /** A centered card for an empty, error or status state. `children` are its actions. */
-export function EmptyState({ icon, colors, artwork, title, message, children }) {
+export function EmptyState({ icon, colors, artwork, title, message, isAnnounced, children }) {
+  useAnnouncement(isAnnounced && title);
   return (
     <Card style={styles.card}>
       <Column gap="md" isCentered>

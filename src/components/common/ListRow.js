@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,10 +8,21 @@ import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
 /** With `onPress` the whole row is a button, and `trailing` defaults to a chevron. */
-export function ListRow({ icon, leading, title, titleTone, subtitle, trailing, onPress, style }) {
+export function ListRow({
+  icon,
+  leading,
+  title,
+  titleTone,
+  subtitle,
+  label = subtitle ? `${title}, ${subtitle}` : title,
+  trailing,
+  onPress,
+  style,
+}) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading ?? <IconBadge icon={icon} />}
+      {!isLargeText && (leading ?? <IconBadge icon={icon} />)}
       <Column isFlexible>
         <AppText variant="bodyStrong" tone={titleTone}>
           {title}
@@ -26,7 +38,6 @@ export function ListRow({ icon, leading, title, titleTone, subtitle, trailing, o
   );
 
   if (!onPress) return <Row style={[styles.row, style]}>{content}</Row>;
-  const label = subtitle ? `${title}, ${subtitle}` : title;
   return (
     <Touchable label={label} onPress={onPress} style={[styles.row, style]}>
       {content}

@@ -1,20 +1,11 @@
 import { getReasonAnswers, getSuggestionReason } from '../../copy/guidanceText';
-import { VERSION_LABELS } from '../../copy/labels';
-import { VERSIONS } from '../../domain/enums';
 import { createStylesHook, usePalette } from '../../hooks/usePalette';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from '../common/AppText';
-import { Card, ListCard } from '../common/Card';
+import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
-import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { VersionCircle } from '../version/VersionIcon';
-
-const VERSION_DESCRIPTIONS = {
-  full: 'Every step, for all of the routine’s points.',
-  light: 'Only the steps you marked Light, for half the points, rounded up.',
-  skipped: 'No steps. Choosing rest is care too, and earns 1 point.',
-};
+import { VersionGuide } from '../version/VersionGuide';
 
 export function GuidanceSheet({ title, checkIn, guidance, onClose }) {
   const styles = useStyles();
@@ -39,16 +30,7 @@ export function GuidanceSheet({ title, checkIn, guidance, onClose }) {
           ))}
         </Row>
       </Card>
-      <ListCard>
-        {VERSIONS.map((version) => (
-          <ListRow
-            key={version}
-            leading={<VersionCircle version={version} />}
-            title={VERSION_LABELS[version]}
-            subtitle={VERSION_DESCRIPTIONS[version]}
-          />
-        ))}
-      </ListCard>
+      <VersionGuide />
       <AppText variant="small" tone="textMuted" isCentered>
         It’s only a suggestion. The choice is always yours, and all three count.
       </AppText>

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS, CATEGORY_LABELS } from '../../copy/labels';
 import { CATEGORIES } from '../../domain/enums';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

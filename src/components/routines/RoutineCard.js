@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '../../copy/phrases';
+import { hasActiveReminder } from '../../domain/reminders';
 import { getVersionSteps } from '../../domain/steps';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -15,10 +16,10 @@ export function RoutineCard({ routine, trailing, onPress }) {
   const { formatSchedule, formatTime } = useDateFormatter();
   const isCompact = useAppStore(selectIsCompactLayout);
   const isUnscheduled = useAppStore((state) => state.unscheduledRoutineIds.includes(routine.id));
-  const hasReminder = routine.reminder?.enabled && !routine.archived;
   const schedule = joinDetails(
     formatSchedule(routine.days),
-    hasReminder && (isUnscheduled ? 'reminder not set' : formatTime(routine.reminder)),
+    hasActiveReminder(routine) &&
+      (isUnscheduled ? 'reminder not set' : formatTime(routine.reminder)),
   );
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS } from '../../copy/labels';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { selectIsCompactLayout } from '../../store/selectors';
 import { spacing } from '../../styles/spacing';
 import { AppText } from '../common/AppText';

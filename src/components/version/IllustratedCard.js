@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook, usePalette } from '../../hooks/usePalette';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { radius, spacing } from '../../styles/spacing';
 import { VersionIllustration } from '../artwork/VersionIllustration';
 import { AppText } from '../common/AppText';

@@ -8,6 +8,7 @@ import { ErrorText } from '../../components/common/ErrorText';
 import { Row } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { TextField } from '../../components/common/TextField';
 import { VersionBadge } from '../../components/version/VersionBadge';
 import { VERSION_LABELS } from '../../copy/labels';
 import { getWeekday } from '../../domain/dates';

@@ -18,11 +18,10 @@ export function createBackupActions(context) {
   const { set, get } = context;
   const { driveAuth, driveClient, systemUi } = context.services;
   let jobController = null;
+  let jobPromise = null;
   let listController = null;
 
-  /** Runs one job at a time and reports its outcome in `backupJob`. Never rejects. */
-  async function runJob(kind, request, task) {
-    if (selectIsBackupJobRunning(get())) return;
+  async function executeJob(kind, request, task) {
     const controller = new AbortController();
     jobController = controller;
     const setJobState = (state) => set({ backupJob: { kind, request, ...state } });
@@ -45,7 +44,14 @@ export function createBackupActions(context) {
     }
   }
 
+  /** Runs one job at a time and reports its outcome in `backupJob`. Never rejects. */
+  function runJob(kind, request, task) {
+    if (!selectIsBackupJobRunning(get())) jobPromise = executeJob(kind, request, task);
+    return jobPromise;
+  }
+
   async function loadBackupList() {
+    if (!get().settings.driveConnected) return;
     listController?.abort();
     listController = new AbortController();
     set({ backupList: { ...get().backupList, status: 'loading', errorCode: null } });
@@ -63,7 +69,7 @@ export function createBackupActions(context) {
       if (!(await driveAuth.signIn())) return;
       await get().actions.updateSettings({ driveConnected: true });
     });
-    if (get().settings.driveConnected) await loadBackupList();
+    await loadBackupList();
   }
 
   async function disconnectDrive() {
@@ -82,8 +88,10 @@ export function createBackupActions(context) {
     return runJob('restore', { backup, allowMissingPhotos }, runRestore);
   }
 
+  /** Resolves when the job has ended. */
   function cancelBackupJob() {
     jobController?.abort();
+    return jobPromise;
   }
 
   function dismissBackupJob() {

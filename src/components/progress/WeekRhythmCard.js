@@ -1,0 +1,83 @@
+import { StyleSheet } from 'react-native';
+import { pluralize } from '../../copy/phrases';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { spacing } from '../../styles/spacing';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Column, Row } from '../common/Layout';
+import { VersionLegend } from '../version/VersionBadge';
+import { WeekChart } from './WeekChart';
+
+function Statistic({ value, label }) {
+  return (
+    <Column accessible aria-label={`${value} ${label}`} style={styles.statistic}>
+      <AppText variant="title">{value}</AppText>
+      <AppText variant="caption" tone="textMuted">
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+/** `weekOffset` is 0 for the current week and negative for earlier ones. */
+export function WeekRhythmCard({ summary, weekOffset, onChangeWeekOffset, onSelectDay }) {
+  const { formatDateRange } = useDateFormatter();
+  const { days, loggedDayCount, points, completionCount, restCount } = summary;
+  const isCurrentWeek = weekOffset === 0;
+
+  const weekSelector = (
+    <Row style={styles.weekSelector}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous week"
+        variant="plain"
+        size={18}
+        onPress={() => onChangeWeekOffset(weekOffset - 1)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label="Next week"
+        variant="plain"
+        size={18}
+        isDisabled={isCurrentWeek}
+        onPress={() => onChangeWeekOffset(weekOffset + 1)}
+      />
+    </Row>
+  );
+
+  return (
+    <Card>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="largeStrong" role="heading">
+            {isCurrentWeek ? 'This week’s rhythm' : 'That week’s rhythm'}
+          </AppText>
+          <AppText variant="small" tone="textMuted">
+            {formatDateRange(days[0].dateKey, days.at(-1).dateKey)}
+          </AppText>
+        </Column>
+        {weekSelector}
+      </Row>
+      <Row isWrapping>
+        <Statistic value={loggedDayCount} label={`${pluralize(loggedDayCount, 'day')} of care`} />
+        <Statistic value={points} label={pluralize(points, 'point')} />
+        <Statistic value={completionCount} label={pluralize(completionCount, 'completion')} />
+        <Statistic value={restCount} label="chose rest" />
+      </Row>
+      <WeekChart days={days} onSelectDay={onSelectDay} />
+      {loggedDayCount > 0 ? (
+        <VersionLegend />
+      ) : (
+        <AppText variant="small" tone="textMuted" isCentered>
+          {isCurrentWeek ? 'A fresh week. Start whenever you like.' : 'A quiet week.'}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flexGrow: 1, minWidth: '18%' },
+  weekSelector: { gap: 0, marginRight: -spacing.md },
+});
