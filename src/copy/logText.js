@@ -1,11 +1,19 @@
 import { sumPoints } from '../domain/points';
-import { getScaleWord, VERSION_LABELS } from './labels';
+import { VERSION_LABELS } from './labels';
 import { formatCount, joinDetails } from './phrases';
 
 const CONFIRMATIONS = {
   full: 'Lovely. Full version done',
   light: 'Light is enough',
   skipped: 'You chose rest. It counts',
+};
+
+const ENERGY_SUMMARIES = {
+  1: 'drained',
+  2: 'low energy',
+  3: 'steady energy',
+  4: 'good energy',
+  5: 'bright energy',
 };
 
 export function formatEarnedPoints(points) {
@@ -35,6 +43,5 @@ export function describeLog(log, isRoutineDeleted) {
 }
 
 export function summarizeCheckIn({ energy, emotions }) {
-  const energyWord = getScaleWord('energy', energy).toLowerCase();
-  return [`${energyWord} energy`, ...emotions].join(', ');
+  return [ENERGY_SUMMARIES[energy], ...emotions].join(', ');
 }

@@ -1,4 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+// The valibot resolver would add a second, CommonJS copy of valibot to the bundle.
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +9,7 @@ import { useFeedback } from './useFeedback';
 
 const DISCARD_DIALOG = {
   title: 'Discard your changes?',
-  message: 'What you added here hasn’t been saved yet.',
+  message: 'They haven’t been saved yet.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,
@@ -23,7 +24,7 @@ export function useScreenForm({ schema, defaultValues, hasOtherChanges = false }
   const { requestConfirmation } = useFeedback();
   const form = useForm({
     defaultValues,
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     shouldFocusError: false,
   });
   const { isDirty, submitCount } = form.formState;

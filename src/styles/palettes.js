@@ -20,7 +20,7 @@ export const palettes = {
     outlineWidth: 0,
     cardShadow: '0 2px 10px rgba(138, 75, 0, 0.08)',
     raisedShadow: '0 6px 18px rgba(138, 75, 0, 0.22)',
-    scrim: 'rgba(58, 36, 8, 0.4)',
+    scrim: 'rgba(74, 48, 44, 0.36)',
     cloud: '#FFFFFF',
   },
   dusk: {

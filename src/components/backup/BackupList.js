@@ -63,7 +63,7 @@ export function BackupList() {
           <ListRow
             icon="file-tray-outline"
             title="No backups yet"
-            subtitle="Backups in this Google account will appear here"
+            subtitle="None in this Google account"
           />
         )}
         {backups.map((backup) => (

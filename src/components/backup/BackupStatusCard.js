@@ -15,7 +15,7 @@ function ConnectCard({ isConnecting }) {
       icon="cloud-outline"
       colors={usePalette().light}
       title="A copy in your own Drive"
-      message="Connect to back up or restore. Backups go to a private space in your Google Drive, and Enoughly can’t see your other files."
+      message="Connect to back up, or to restore after a lost or new phone."
     >
       {isConnecting ? (
         <LoadingState label="Waiting for Google" />

@@ -7,12 +7,12 @@ import { usePalette } from '../../hooks/usePalette';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 
-function AttentionCard({ children, ...text }) {
+function AttentionCard({ dismissLabel = 'Not now', children, ...text }) {
   const { dismissBackupJob } = useActions();
   return (
     <EmptyState {...text} colors={usePalette().full} isAnnounced>
       {children}
-      <Button label="Not now" variant="link" onPress={dismissBackupJob} />
+      <Button label={dismissLabel} variant="secondary" onPress={dismissBackupJob} />
     </EmptyState>
   );
 }
@@ -65,7 +65,7 @@ export function JobErrorCard({ job }) {
     job.kind
   ];
   return (
-    <AttentionCard {...text}>
+    <AttentionCard {...text} dismissLabel={recovery ? undefined : 'OK'}>
       {recovery === 'retry' && <Button label="Try again" onPress={() => startJob(job.request)} />}
       {recovery === 'reconnect' && <Button label="Reconnect" onPress={connectDrive} />}
     </AttentionCard>

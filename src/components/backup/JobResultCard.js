@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeCounts } from '../../copy/backupText';
-import { formatCount, formatList } from '../../copy/phrases';
+import { formatCount, joinDetails } from '../../copy/phrases';
 import { hasActiveReminder } from '../../domain/reminders';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -18,7 +18,11 @@ function OmissionNotice({ title, dateKeys, advice }) {
   const dates = dateKeys.slice(0, MAX_LISTED_DATE_COUNT).map(formatShortDate);
   if (dateKeys.length > dates.length) dates.push(`${dateKeys.length - dates.length} more`);
   return (
-    <Notice icon="alert-circle-outline" title={title} message={`${formatList(dates)}. ${advice}`} />
+    <Notice
+      icon="alert-circle-outline"
+      title={title}
+      message={`${joinDetails(...dates)}\n${advice}`}
+    />
   );
 }
 

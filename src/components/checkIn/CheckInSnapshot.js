@@ -4,6 +4,7 @@ import { capitalize } from '../../copy/phrases';
 import { SCALES } from '../../domain/enums';
 import { MAX_SCALE_VALUE } from '../../domain/limits';
 import { createStylesHook } from '../../hooks/usePalette';
+import { useIsNarrow } from '../../hooks/useWindowLayout';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -12,6 +13,7 @@ import { Column, Row } from '../common/Layout';
 
 function ScaleMeter({ scale, value }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const word = getScaleWord(scale, value);
   return (
     <View accessible aria-label={`${SCALE_LABELS[scale]}: ${word}`} style={styles.meter}>
@@ -19,7 +21,7 @@ function ScaleMeter({ scale, value }) {
         {SCALE_LABELS[scale]}
       </AppText>
       <AppText variant="bodyStrong">{word}</AppText>
-      <View style={styles.segments}>
+      <View style={[styles.segments, { width: isNarrow ? 64 : 84 }]}>
         {Array.from({ length: MAX_SCALE_VALUE }, (_, index) => (
           <View key={index} style={[styles.segment, index < value && styles.filledSegment]} />
         ))}
@@ -35,7 +37,7 @@ export function CheckInSnapshot({ checkIn, isExpanded = false, onEdit }) {
   const emotions = capitalize(checkIn.emotions.join(', '));
   return (
     <Card>
-      <Row gap="md" isWrapping>
+      <Row isWrapping>
         {SCALES.map((scale) => (
           <ScaleMeter key={scale} scale={scale} value={checkIn[scale]} />
         ))}
@@ -67,7 +69,7 @@ export function CheckInSnapshot({ checkIn, isExpanded = false, onEdit }) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  meter: { flexGrow: 1, minWidth: '22%', gap: 2 },
+  meter: { flexGrow: 1, gap: 2 },
   segments: { flexDirection: 'row', gap: 3, marginTop: 2 },
   segment: { flex: 1, height: 5, borderRadius: radius.pill, backgroundColor: palette.track },
   filledSegment: { backgroundColor: palette.accentGradient[1] },

@@ -69,7 +69,7 @@ export function ScaleSlider({ control, scale, label }) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  control: { justifyContent: 'center' },
+  control: { justifyContent: 'center', marginTop: -2, marginBottom: -6 },
   slider: { height: MIN_TARGET_SIZE },
   track: { position: 'absolute', left: 0, right: 0 },
   thumbRange: { position: 'absolute', left: 0, right: THUMB_SIZE },

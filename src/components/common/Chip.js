@@ -4,6 +4,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Selectable } from './Selectable';
 
+const ICON_SIZE = 14;
+const ICON_GAP = 2;
+const PADDING = spacing.md + 2;
+
 export function Chip({ label, isSelected, onPress }) {
   return (
     <Selectable
@@ -11,12 +15,11 @@ export function Chip({ label, isSelected, onPress }) {
       label={label}
       isSelected={isSelected}
       onPress={onPress}
-      style={styles.chip}
+      style={[styles.chip, isSelected && styles.selectedChip]}
     >
       {(tone) => (
         <>
-          {/* An icon in both states keeps the width fixed, so a tap never moves other chips. */}
-          <Icon name={isSelected ? 'checkmark' : 'add'} size={16} tone={tone} />
+          {isSelected && <Icon name="checkmark" size={ICON_SIZE} tone={tone} />}
           <AppText variant="smallStrong" tone={tone}>
             {label}
           </AppText>
@@ -27,5 +30,7 @@ export function Chip({ label, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', gap: 2, paddingLeft: spacing.sm, paddingRight: spacing.md },
+  chip: { flexDirection: 'row', flexGrow: 1, gap: ICON_GAP, paddingHorizontal: PADDING },
+  // The same width in both states, so that a tap never moves other chips.
+  selectedChip: { paddingHorizontal: PADDING - (ICON_SIZE + ICON_GAP) / 2 },
 });

@@ -4,12 +4,13 @@ import { formatCount } from '../../copy/phrases';
 import { getWeekday } from '../../domain/dates';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { createStylesHook } from '../../hooks/usePalette';
+import { createStylesHook, usePalette } from '../../hooks/usePalette';
 import { selectTodayDateKey } from '../../store/selectors';
 import { radius, spacing } from '../../styles/spacing';
 import { AccentFill } from '../common/AccentFill';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
 import { Touchable } from '../common/Touchable';
 import { BAR_AREA_HEIGHT, BAR_WIDTH, WeekBars } from './WeekBars';
 
@@ -48,7 +49,8 @@ function DayButton({ day, onPress }) {
 }
 
 /** A screen reader sees the chart as one image, so each column has a labelled button over it. */
-export function WeekChart({ days, onSelectDay }) {
+export function WeekChart({ days, emptyMessage, onSelectDay }) {
+  const palette = usePalette();
   const styles = useStyles();
   // An estimate for the first frame: the window less the gutters and the card's padding.
   const [width, setWidth] = useState(useWindowDimensions().width - 4 * spacing.lg);
@@ -57,6 +59,14 @@ export function WeekChart({ days, onSelectDay }) {
       <View style={styles.bars} aria-hidden>
         <WeekBars days={days} width={width} />
       </View>
+      {emptyMessage && (
+        <View style={styles.emptyMessage}>
+          <IconBadge icon="leaf-outline" size={56} colors={palette.light} />
+          <AppText variant="small" tone="textMuted" isCentered isScaleLimited>
+            {emptyMessage}
+          </AppText>
+        </View>
+      )}
       {days.map((day) => (
         <DayButton key={day.dateKey} day={day} onPress={() => onSelectDay(day.dateKey)} />
       ))}
@@ -67,6 +77,14 @@ export function WeekChart({ days, onSelectDay }) {
 const useStyles = createStylesHook((palette) => ({
   chart: { flexDirection: 'row' },
   bars: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  emptyMessage: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   day: { flex: 1, alignItems: 'center', gap: spacing.sm },
   barArea: {
     height: BAR_AREA_HEIGHT,

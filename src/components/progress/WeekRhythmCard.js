@@ -25,6 +25,9 @@ export function WeekRhythmCard({ summary, weekOffset, onChangeWeekOffset, onSele
   const { formatDateRange } = useDateFormatter();
   const { days, loggedDayCount, points, completionCount, restCount } = summary;
   const isCurrentWeek = weekOffset === 0;
+  // A row of zeros would read as a score, so an empty week shows none.
+  const isEmpty = loggedDayCount === 0;
+  const emptyMessage = isCurrentWeek ? 'A fresh week. Start whenever you like.' : 'A quiet week';
 
   const weekSelector = (
     <Row style={styles.weekSelector}>
@@ -59,20 +62,16 @@ export function WeekRhythmCard({ summary, weekOffset, onChangeWeekOffset, onSele
         </Column>
         {weekSelector}
       </Row>
-      <Row isWrapping>
-        <Statistic value={loggedDayCount} label={`${pluralize(loggedDayCount, 'day')} of care`} />
-        <Statistic value={points} label={pluralize(points, 'point')} />
-        <Statistic value={completionCount} label={pluralize(completionCount, 'completion')} />
-        <Statistic value={restCount} label="chose rest" />
-      </Row>
-      <WeekChart days={days} onSelectDay={onSelectDay} />
-      {loggedDayCount > 0 ? (
-        <VersionLegend />
-      ) : (
-        <AppText variant="small" tone="textMuted" isCentered>
-          {isCurrentWeek ? 'A fresh week. Start whenever you like.' : 'A quiet week.'}
-        </AppText>
+      {!isEmpty && (
+        <Row isWrapping>
+          <Statistic value={loggedDayCount} label={`${pluralize(loggedDayCount, 'day')} of care`} />
+          <Statistic value={points} label={pluralize(points, 'point')} />
+          <Statistic value={completionCount} label={pluralize(completionCount, 'completion')} />
+          <Statistic value={restCount} label="chose rest" />
+        </Row>
       )}
+      <WeekChart days={days} emptyMessage={isEmpty && emptyMessage} onSelectDay={onSelectDay} />
+      {!isEmpty && <VersionLegend />}
     </Card>
   );
 }

@@ -37,5 +37,5 @@ const useStyles = createStylesHook((palette) => ({
   content: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.xl },
   besideArtwork: { width: '70%', paddingRight: 0, paddingBottom: spacing.page },
   aboveArtwork: { paddingBottom: '48%' },
-  line: { marginBottom: spacing.sm },
+  line: { marginRight: spacing.md, marginBottom: spacing.sm },
 }));

@@ -20,6 +20,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDayRecord } from '../../hooks/useDayRecords';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { selectTodayDateKey } from '../../store/selectors';
+import { spacing } from '../../styles/spacing';
 
 const DEFAULT_ANSWERS = { energy: 3, stress: 3, sleep: 3, emotions: [], intention: '', note: '' };
 
@@ -69,7 +70,7 @@ export function CheckInScreen({ navigation, route }) {
       footer={footer}
       submitCount={submitCount}
     >
-      <Card>
+      <Card style={{ gap: spacing.lg }}>
         <ScaleSlider control={control} scale="energy" label="Energy" />
         <ScaleSlider control={control} scale="stress" label="Stress" />
         <ScaleSlider control={control} scale="sleep" label="Sleep quality" />

@@ -14,8 +14,8 @@ export function ThemeChoiceScreen({ navigation }) {
     >
       <Column gap="xxl">
         <OnboardingHeading
-          title="Pick your light"
-          message="You can change the theme any time in Settings."
+          title="Choose a theme"
+          message="You can change it any time in Settings."
         />
         <Card>
           <ThemePicker isLarge />

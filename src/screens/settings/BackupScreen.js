@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { BackupExplanation } from '../../components/backup/BackupExplanation';
 import { BackupList } from '../../components/backup/BackupList';
 import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
 import { Button } from '../../components/common/Button';
@@ -70,6 +71,7 @@ export function BackupScreen({ navigation }) {
     // The key returns the scroll position to the status card when a job starts or ends.
     <Screen key={isJobRunning} header={header}>
       <BackupStatusCard />
+      {!driveConnected && <BackupExplanation />}
       {driveConnected && (
         <>
           <BackupList />

@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -11,15 +13,42 @@ import { hasActiveReminder } from '../../domain/reminders';
 import { sortForDisplay } from '../../domain/routines';
 import { useActions, useAppStore, useServices } from '../../hooks/useAppStore';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePalette } from '../../hooks/usePalette';
 
 // Android 12 introduced the "Alarms & reminders" setting.
 const EXACT_ALARM_MIN_API_LEVEL = 31;
 
-export function NotificationSettingsScreen({ navigation }) {
+function PermissionCard() {
   const { systemUi } = useServices();
   const { requestNotificationPermission } = useActions();
+  const permission = useAppStore((state) => state.notificationPermission ?? 'undetermined');
+  return (
+    <EmptyState
+      icon={permission === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}
+      colors={usePalette().full}
+      title={
+        permission === 'granted'
+          ? 'Notifications are allowed'
+          : NOTIFICATION_STATUS_LABELS[permission]
+      }
+      message="Enoughly sends only the reminders you set, and they work offline."
+    >
+      {permission === 'undetermined' ? (
+        <Button label="Allow notifications" onPress={requestNotificationPermission} />
+      ) : (
+        <Button
+          label="Open system settings"
+          variant="secondary"
+          onPress={systemUi.openAppSettings}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function NotificationSettingsScreen({ navigation }) {
+  const { systemUi } = useServices();
   const { formatSchedule, formatTime } = useDateFormatter();
-  const permission = useAppStore((state) => state.notificationPermission);
   const unscheduledRoutineIds = useAppStore((state) => state.unscheduledRoutineIds);
   const routines = sortForDisplay(useAppStore((state) => state.routines)).filter(hasActiveReminder);
 
@@ -30,24 +59,17 @@ export function NotificationSettingsScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title="Notifications" onClose={navigation.goBack} />}>
-      <ListCard>
-        <ListRow
-          icon={permission === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}
-          title="Permission"
-          subtitle={NOTIFICATION_STATUS_LABELS[permission]}
-          onPress={
-            permission === 'undetermined' ? requestNotificationPermission : systemUi.openAppSettings
-          }
-        />
-        {Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_MIN_API_LEVEL && (
+      <PermissionCard />
+      {Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_MIN_API_LEVEL && (
+        <ListCard>
           <ListRow
             icon="alarm-outline"
             title="Alarms & reminders"
             subtitle="Allow Enoughly there, or reminders can arrive up to an hour late"
             onPress={systemUi.openExactAlarmSettings}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
       {routines.length > 0 && (
         <>
           <SectionTitle>Your reminders</SectionTitle>
