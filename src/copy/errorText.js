@@ -9,6 +9,9 @@ const SAVE_ERROR_MESSAGES = {
   valueTooLarge: 'There is no room for more on this day, so nothing was saved. Try a shorter note.',
 };
 
+export const REMINDER_UNSCHEDULED_MESSAGE =
+  'Your routine is saved, but your phone couldn’t set its reminder.';
+
 /** Returns null while `text` is within `maxLength`. */
 export function getExcessLengthMessage(text, maxLength) {
   const excessCount = countCodePoints(text.trim()) - maxLength;

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-/** Holds `{ showToast, hideToast, showSaveError, requestConfirmation }`. */
+/** The toast and dialog functions of the nearest FeedbackProvider. */
 export const FeedbackContext = createContext(null);
 
 export function useFeedback() {

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppStore } from '../hooks/useAppStore';
 import { useFeedback } from '../hooks/useFeedback';
@@ -23,7 +24,12 @@ import { MainTabs } from './MainTabs';
 const Stack = createNativeStackNavigator();
 
 // Modals are pushed cards that slide up: iOS would draw a native modal above the lock screen.
-const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: durationMs.long };
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: durationMs.long,
+  // A swipe that starts anywhere would compete with the sliders and the drag handles.
+  fullScreenGestureEnabled: false,
+};
 
 function selectRootRouteName(state) {
   if (state.loadStatus === 'error') return 'LoadError';
@@ -36,11 +42,14 @@ function selectHasJustRestored({ backupJob }) {
 
 export function RootNavigator() {
   const palette = usePalette();
-  const { hideToast } = useFeedback();
+  const { hideDialog, hideToast } = useFeedback();
   const isMotionReduced = useReducedMotion();
   const rootRouteName = useAppStore(selectRootRouteName);
   const generation = useAppStore((state) => state.repository?.generation);
   const hasJustRestored = useAppStore(selectHasJustRestored);
+
+  // A dialog left open under the lock screen must not outlast an erase.
+  useEffect(() => hideDialog, [generation, hideDialog]);
 
   const routeNames = hasJustRestored ? [rootRouteName, 'Backup'] : [rootRouteName];
   const colors = { ...DefaultTheme.colors, background: palette.backgroundGradient[1] };

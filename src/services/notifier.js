@@ -17,6 +17,11 @@ function createTrigger(weekday, hour, minute) {
   return { type: 'weekly', weekday: weekday + 1, ...time };
 }
 
+// Android can report the extras of a launch intent as a response, which has no `request` data.
+function parseRequest({ identifier, content }) {
+  return { ...JSON.parse(content.data?.request ?? '{}'), id: identifier, title: content.title };
+}
+
 async function createChannel() {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -83,7 +88,8 @@ export function createNotifier(clock) {
     addResponseListener(listener) {
       function handleResponse(response) {
         Notifications.clearLastNotificationResponse();
-        listener(parseRequest(response.notification.request).routineId);
+        const { routineId } = parseRequest(response.notification.request);
+        if (routineId) listener(routineId);
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
@@ -91,8 +97,4 @@ export function createNotifier(clock) {
       return subscription;
     },
   };
-}
-
-function parseRequest({ identifier, content }) {
-  return { ...JSON.parse(content.data.request), id: identifier, title: content.title };
 }

@@ -17,20 +17,23 @@ export function writeRoutineList({ set, get, enqueueWrite }, getChanges) {
 export function createRoutineActions(context) {
   const getTimestamp = () => context.services.clock.getNow().toISOString();
 
-  async function writeAndReconcile(getChanges) {
+  /** Resolves to whether the reminder of `routineId` could not be scheduled. */
+  async function writeAndReconcile(routineId, getChanges) {
     await writeRoutineList(context, getChanges);
     await context.get().actions.reconcileReminders();
+    return { isReminderUnscheduled: context.get().unscheduledRoutineIds.includes(routineId) };
   }
 
   function createRoutine(fields) {
-    return writeAndReconcile(({ routines }) => {
+    const id = createUuid();
+    return writeAndReconcile(id, ({ routines }) => {
       if (hasReachedRoutineLimit(routines)) {
         throw new AppError('routineLimit', `routine count ${routines.length} is at the limit`);
       }
       const createdAt = getTimestamp();
       const routine = {
         ...fields,
-        id: createUuid(),
+        id,
         order: getNextOrder(routines),
         archived: false,
         createdAt,
@@ -41,7 +44,7 @@ export function createRoutineActions(context) {
   }
 
   function updateRoutine(routineId, changes) {
-    return writeAndReconcile(({ routines }) => ({
+    return writeAndReconcile(routineId, ({ routines }) => ({
       routines: routines.map((routine) =>
         routine.id === routineId ? { ...routine, ...changes, updatedAt: getTimestamp() } : routine,
       ),
@@ -49,7 +52,7 @@ export function createRoutineActions(context) {
   }
 
   function deleteRoutine(routineId) {
-    return writeAndReconcile(({ routines, deletedRoutines }) => {
+    return writeAndReconcile(routineId, ({ routines, deletedRoutines }) => {
       const tombstones = routines
         .filter(({ id }) => id === routineId)
         .map(({ id, name }) => ({ id, name, deletedAt: getTimestamp() }));

@@ -14,6 +14,10 @@ export function selectTodayDateKey(state) {
   return state.localTime.dateKey;
 }
 
+export function selectHasLoadedLogs(state) {
+  return Object.values(state.dayRecords).some((dayRecord) => dayRecord.logs.length > 0);
+}
+
 export function selectIsBackupJobRunning(state) {
   return state.backupJob?.status === 'running';
 }

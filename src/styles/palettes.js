@@ -41,10 +41,10 @@ export const palettes = {
     colorScheme: 'dark',
     track: '#4A4063',
     outlineWidth: 0,
-    cardShadow: '0 2px 10px rgba(0, 0, 0, 0.2)',
+    cardShadow: '0 0 0 1px rgba(255, 255, 255, 0.09)',
     raisedShadow: '0 6px 18px rgba(0, 0, 0, 0.45)',
     scrim: 'rgba(8, 6, 14, 0.68)',
-    cloud: '#C3B9CF',
+    cloud: 'rgba(255, 255, 255, 0.35)',
   },
   sage: {
     backgroundGradient: ['#D8E6D2', '#F6F9F2'],

@@ -185,10 +185,17 @@ describe('8. photos', () => {
 
 describe('9. reminder', () => {
   it('has a notification due at 21:00 on the selected weekday', async () => {
-    const { notifier } = await launchApp({ routines: [buildRoutine({ days: [5], timeOfDay: 'morning' })] });
+    const { notifier } = await launchApp({
+      routines: [buildRoutine({ days: [5], timeOfDay: 'morning' })],
+    });
     await enableReminder();
     await pressButton(/^Reminder time/);
-    await sendEvent(screen.getByTestId('time-picker'), 'valueChange', {}, new Date(`${TODAY}T21:00`));
+    await sendEvent(
+      screen.getByTestId('time-picker'),
+      'valueChange',
+      {},
+      new Date(`${TODAY}T21:00`),
+    );
     await pressButton('Save routine');
     expect(notifier.getDueRequests(new Date(`${TODAY}T21:00`))).toMatchObject([
       { title: 'Evening skin', weekday: 5 },
@@ -244,7 +251,9 @@ describe('12. backup offline', () => {
     await openTab('Settings');
     await pressButtons(/^Google Drive backup/, 'Back up now');
 
-    expect(screen.getByRole('heading', { name: 'No connection, try again later' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'No connection, try again later' }),
+    ).toBeOnTheScreen();
     expect(await readStoredSettings(services)).toMatchObject({ lastBackupAt });
   });
 });

@@ -6,7 +6,7 @@ import { Selectable } from './Selectable';
 
 const ICON_SIZE = 14;
 const ICON_GAP = 2;
-const PADDING = spacing.md + 2;
+const PADDING = spacing.lg;
 
 export function Chip({ label, isSelected, onPress }) {
   return (
@@ -30,7 +30,7 @@ export function Chip({ label, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', flexGrow: 1, gap: ICON_GAP, paddingHorizontal: PADDING },
+  chip: { flexDirection: 'row', gap: ICON_GAP, paddingHorizontal: PADDING },
   // The same width in both states, so that a tap never moves other chips.
   selectedChip: { paddingHorizontal: PADDING - (ICON_SIZE + ICON_GAP) / 2 },
 });

@@ -25,24 +25,24 @@ export function ConfirmDialog({
       <View style={styles.container}>
         <Scrim onPress={handleCancel} />
         <Animated.View entering={FadeIn.duration(durationMs.short)} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
             <AppText variant="heading" role="heading" isCentered>
               {title}
             </AppText>
-            <AppText tone="textMuted" isCentered style={styles.message}>
+            <AppText tone="textMuted" isCentered>
               {message}
             </AppText>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => onAnswer(true)}
-            />
-            <Button
-              label={cancelLabel}
-              variant={isDestructive ? 'primary' : 'secondary'}
-              onPress={handleCancel}
-            />
           </ScrollView>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel}
+            variant={isDestructive ? 'primary' : 'secondary'}
+            onPress={handleCancel}
+          />
         </Animated.View>
       </View>
     </Overlay>
@@ -60,8 +60,9 @@ const useStyles = createStylesHook((palette) => ({
     flexShrink: 1,
     borderRadius: radius.large,
     backgroundColor: palette.surface,
-    overflow: 'hidden',
+    gap: spacing.sm,
+    padding: spacing.xl,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  message: { marginBottom: spacing.md },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
 }));

@@ -16,6 +16,7 @@ export function FeedbackProvider({ children }) {
     return {
       showToast,
       hideToast: () => setToast(null),
+      hideDialog: () => setDialog(null),
       showSaveError: (error) => showToast(getSaveErrorMessage(error.code)),
       /** Takes ConfirmDialog props and resolves to whether the user confirmed. */
       requestConfirmation: (props) => new Promise((resolve) => setDialog({ props, resolve })),

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldErrorViewsContext, useErrorScrolling } from '../../hooks/useErrorScrolling';
 import { createStylesHook } from '../../hooks/usePalette';
 import { spacing } from '../../styles/spacing';
+import { ErrorText } from './ErrorText';
 import { ScreenBackground } from './ScreenBackground';
 
 // A taller footer would leave too little room for content, so it scrolls with it.
@@ -18,7 +19,15 @@ export const ScrollRefContext = createContext(null);
  * A scrolling screen with a fixed header and a footer that stays above the keyboard. A change of
  * `submitCount` scrolls to the first field error.
  */
-export function Screen({ header, footer, floatingAction, submitCount, isCentered, children }) {
+export function Screen({
+  header,
+  footer,
+  footerError,
+  floatingAction,
+  submitCount,
+  isCentered,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -27,13 +36,21 @@ export function Screen({ header, footer, floatingAction, submitCount, isCentered
   const [footerHeight, setFooterHeight] = useState(0);
   const isFooterFixed = Boolean(footer) && footerHeight <= windowHeight * MAX_FIXED_FOOTER_RATIO;
 
+  // The error is not measured, so that it cannot move a fixed footer out of view.
   const footerView = footer && (
-    <View
-      style={styles.footer}
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-    >
-      {footer}
-    </View>
+    <>
+      {footerError && (
+        <View style={styles.footerError}>
+          <ErrorText message={footerError} />
+        </View>
+      )}
+      <View
+        style={styles.footer}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </>
   );
 
   return (
@@ -83,6 +100,7 @@ const useStyles = createStylesHook((palette) => ({
   centered: { justifyContent: 'center' },
   aboveFloatingAction: { paddingBottom: 2 * spacing.page },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footerError: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   fixedFooter: {
     borderTopWidth: 1,
     borderColor: palette.border,

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { MIN_TARGET_SIZE, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
+// A longer title, such as a 60-character routine name, uses smaller text.
+const MAX_HEADING_LENGTH = 28;
+
 /** The header of a stack screen or a full-screen overlay. */
 export function ScreenHeader({ title, isModal = false, onClose, action }) {
+  const isLargeText = useIsLargeText();
   return (
     <Row style={styles.header}>
       <IconButton
@@ -15,12 +20,18 @@ export function ScreenHeader({ title, isModal = false, onClose, action }) {
       />
       <Column isFlexible>
         {title && (
-          <AppText variant="heading" role="heading" isCentered numberOfLines={3}>
+          <AppText
+            variant={title.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
+            isScaleLimited
+            role="heading"
+            isCentered
+            numberOfLines={3}
+          >
             {title}
           </AppText>
         )}
       </Column>
-      {action ?? <View style={styles.spacer} />}
+      {action ?? (!isLargeText && <View style={styles.spacer} />)}
     </Row>
   );
 }

@@ -24,6 +24,7 @@ export function Sheet({ title, onClose, children }) {
             <IconButton icon="close" label="Close" variant="muted" onPress={onClose} />
           </Row>
           <ScrollView
+            style={styles.scrollView}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
@@ -41,7 +42,10 @@ const useStyles = createStylesHook((palette) => ({
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
     backgroundColor: palette.backgroundGradient[1],
+    boxShadow: palette.cardShadow,
   },
   header: { padding: spacing.lg, paddingLeft: spacing.xl, paddingBottom: spacing.xs },
+  // A ScrollView grows by default, which would make every sheet full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

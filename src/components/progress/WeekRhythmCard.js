@@ -10,8 +10,9 @@ import { VersionLegend } from '../version/VersionBadge';
 import { WeekChart } from './WeekChart';
 
 function Statistic({ value, label }) {
+  const minWidth = useIsNarrow() ? '46%' : '16%';
   return (
-    <Column accessible aria-label={`${value} ${label}`} style={styles.statistic}>
+    <Column accessible aria-label={`${value} ${label}`} style={{ flexGrow: 1, minWidth }}>
       <AppText variant="title">{value}</AppText>
       <AppText variant="caption" tone="textMuted">
         {label}
@@ -77,6 +78,5 @@ export function WeekRhythmCard({ summary, weekOffset, onChangeWeekOffset, onSele
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: '18%' },
   weekSelector: { gap: 0, marginRight: -spacing.md },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { REMINDER_UNSCHEDULED_MESSAGE } from '../../copy/errorText';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useFeedback } from '../../hooks/useFeedback';
 import { selectTodayDateKey } from '../../store/selectors';
@@ -17,8 +18,9 @@ export function RoutineMenu({ routine, moveActions = [], onClose }) {
   }
 
   function toggleArchived() {
+    const message = archived ? `${name} is back in your routines` : `${name} is archived`;
     updateRoutine(routineId, { archived: !archived }).then(
-      () => showToast(archived ? `${name} is back in your routines` : `${name} is archived`),
+      (result) => showToast(result.isReminderUnscheduled ? REMINDER_UNSCHEDULED_MESSAGE : message),
       showSaveError,
     );
   }

@@ -4,7 +4,6 @@ import { ScaleSlider } from '../../components/checkIn/ScaleSlider';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ErrorText } from '../../components/common/ErrorText';
 import { Row } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -58,7 +57,6 @@ export function CheckInScreen({ navigation, route }) {
 
   const footer = (
     <>
-      <ErrorText message={saveError} />
       <SuggestionPreview control={control} label={isToday ? 'Today’s suggestion' : 'Suggestion'} />
       <Button label="Save check-in" isBusy={isSaving} onPress={() => submitForm(saveAnswers)} />
     </>
@@ -68,6 +66,7 @@ export function CheckInScreen({ navigation, route }) {
     <Screen
       header={<ScreenHeader title={title} isModal onClose={navigation.goBack} />}
       footer={footer}
+      footerError={saveError}
       submitCount={submitCount}
     >
       <Card style={{ gap: spacing.lg }}>

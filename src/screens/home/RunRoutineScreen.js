@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { AppText } from '../../components/common/AppText';
-import { ErrorText } from '../../components/common/ErrorText';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { FinishButtons } from '../../components/logs/FinishButtons';
@@ -57,21 +56,19 @@ export function RunRoutineScreen({ navigation, route }) {
   }
 
   const footer = (
-    <>
-      <ErrorText message={saveError} />
-      <FinishButtons
-        selectedVersion={selectedVersion}
-        routinePoints={routine.points}
-        isBusy={isSaving}
-        onFinish={finishRoutine}
-      />
-    </>
+    <FinishButtons
+      selectedVersion={selectedVersion}
+      routinePoints={routine.points}
+      isBusy={isSaving}
+      onFinish={finishRoutine}
+    />
   );
 
   return (
     <Screen
       header={<ScreenHeader title={routine.name} onClose={navigation.goBack} />}
       footer={footer}
+      footerError={saveError}
       submitCount={submitCount}
     >
       <LogSubtitle dateKey={dateKey} category={routine.category} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ErrorText } from '../../components/common/ErrorText';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -69,10 +68,7 @@ export function LogDetailScreen({ navigation, route }) {
   );
 
   const footer = (
-    <>
-      <ErrorText message={saveError} />
-      <Button label="Save changes" isBusy={isSaving} onPress={() => submitForm(saveChanges)} />
-    </>
+    <Button label="Save changes" isBusy={isSaving} onPress={() => submitForm(saveChanges)} />
   );
 
   return (
@@ -81,6 +77,7 @@ export function LogDetailScreen({ navigation, route }) {
         <ScreenHeader title={log.routineName} onClose={navigation.goBack} action={deleteButton} />
       }
       footer={footer}
+      footerError={saveError}
       submitCount={submitCount}
     >
       <LogSubtitle dateKey={dateKey} category={log.category} isRoutineDeleted={isRoutineDeleted} />

@@ -14,7 +14,9 @@ import { TodayCheckIn } from '../../components/progress/TodayCheckIn';
 import { WeekOverview } from '../../components/progress/WeekOverview';
 import { VersionCircleRow } from '../../components/version/VersionIcon';
 import { EMPTY_HISTORY_FILTER, isFilterActive } from '../../domain/history';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useHistory } from '../../hooks/useHistory';
+import { selectHasLoadedLogs } from '../../store/selectors';
 import { spacing } from '../../styles/spacing';
 
 export function ProgressScreen({ navigation }) {
@@ -23,8 +25,11 @@ export function ProgressScreen({ navigation }) {
   const { dayRecords, status, loadMore } = useHistory(filter);
   const items = useMemo(() => createHistoryItems(dayRecords, filter), [dayRecords, filter]);
 
+  const hasLoadedLogs = useAppStore(selectHasLoadedLogs);
+  const isFiltered = isFilterActive(filter);
   const hasNoMatch = status === 'complete' && !items.some((item) => item.log);
-  const hasNoLogs = hasNoMatch && !isFilterActive(filter);
+  // While more pages remain, logs may exist behind a page of days that have only check-ins.
+  const showsOverview = hasLoadedLogs || isFiltered || (items.length > 0 && !hasNoMatch);
 
   const openLog = useCallback(
     (log) => {
@@ -38,13 +43,14 @@ export function ProgressScreen({ navigation }) {
     <Column gap="md">
       <TabTitle>Progress</TabTitle>
       <TodayCheckIn />
-      {hasNoLogs ? (
+      {hasNoMatch && !isFiltered && (
         <EmptyState
           artwork={<VersionCircleRow />}
           title="Your rhythm will appear here"
           message="Full, Light and Rest all add to it. Log a routine whenever you’re ready."
         />
-      ) : (
+      )}
+      {showsOverview && (
         <>
           <WeekOverview onSelectDay={setSelectedDateKey} />
           <SectionTitle>History</SectionTitle>
@@ -57,7 +63,7 @@ export function ProgressScreen({ navigation }) {
   const footer = (
     <Column style={styles.footer}>
       <HistoryStatus status={status} onRetry={loadMore} />
-      {hasNoMatch && isFilterActive(filter) && (
+      {hasNoMatch && isFiltered && (
         <EmptyState
           icon="search-outline"
           title="No logs match"

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
-import { ErrorText } from '../../components/common/ErrorText';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { TextField } from '../../components/common/TextField';
@@ -9,11 +8,13 @@ import { PointsField } from '../../components/routineEditor/PointsField';
 import { ReminderField } from '../../components/routineEditor/ReminderField';
 import { ScheduleField } from '../../components/routineEditor/ScheduleField';
 import { StepsField } from '../../components/routineEditor/StepsField';
+import { REMINDER_UNSCHEDULED_MESSAGE } from '../../copy/errorText';
 import { WEEKDAYS } from '../../domain/enums';
 import { MAX_ROUTINE_NAME_LENGTH } from '../../domain/limits';
 import { sortByOrder } from '../../domain/lists';
 import { routineFormSchema } from '../../domain/schemas/forms';
 import { useActions, useRoutine } from '../../hooks/useAppStore';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { createDraftStep } from '../../hooks/useStepEditor';
 
@@ -33,6 +34,7 @@ function getDefaultValues(routine) {
 export function RoutineEditorScreen({ navigation, route }) {
   const { routineId } = route.params;
   const { createRoutine, updateRoutine } = useActions();
+  const { showToast } = useFeedback();
   const routine = useRoutine(routineId);
   const [defaultValues] = useState(() => getDefaultValues(routine));
   const { form, submitForm, submitCount, isSaving, saveError, closeScreen } = useScreenForm({
@@ -42,22 +44,21 @@ export function RoutineEditorScreen({ navigation, route }) {
   const { control } = form;
 
   async function saveRoutine(fields) {
-    await (routine ? updateRoutine(routineId, fields) : createRoutine(fields));
+    const result = await (routine ? updateRoutine(routineId, fields) : createRoutine(fields));
+    showToast(result.isReminderUnscheduled ? REMINDER_UNSCHEDULED_MESSAGE : 'Routine saved');
     closeScreen();
   }
 
   const title = routine ? 'Edit routine' : 'New routine';
   const footer = (
-    <>
-      <ErrorText message={saveError} />
-      <Button label="Save routine" isBusy={isSaving} onPress={() => submitForm(saveRoutine)} />
-    </>
+    <Button label="Save routine" isBusy={isSaving} onPress={() => submitForm(saveRoutine)} />
   );
 
   return (
     <Screen
       header={<ScreenHeader title={title} isModal onClose={navigation.goBack} />}
       footer={footer}
+      footerError={saveError}
       submitCount={submitCount}
     >
       <TextField
