@@ -28,7 +28,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: ['<rootDir>/tests/unit/**/*.test.js', '!<rootDir>/tests/unit/services/*.test.js'],
+      testMatch: ['<rootDir>/tests/unit/**/*.test.js'],
+      testPathIgnorePatterns: ['/services/\\w+\\.test\\.js$'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -23,6 +23,7 @@ export function createFakePhotoFiles({
   const photoFiles = {
     files,
     cachedUris: [],
+    writeCount: 0,
     shouldFailWrite: () => false,
 
     getFileUri(directoryName, fileName) {
@@ -53,6 +54,7 @@ export function createFakePhotoFiles({
     async writeBytes(directoryName, fileName, bytes) {
       const path = `${directoryName}/${fileName}`;
       if (photoFiles.shouldFailWrite()) throw new Error(`injected write failure for "${path}"`);
+      photoFiles.writeCount += 1;
       files.set(path, bytes);
       await onWrite?.(path, bytes);
     },

@@ -69,6 +69,12 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function doublePressButton(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  return sendEvent(button, 'press');
+}
+
 export function openTab(name) {
   return pressControl('tab', name);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { pluralize } from '../../copy/phrases';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsNarrow } from '../../hooks/useWindowLayout';
 import { spacing } from '../../styles/spacing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
