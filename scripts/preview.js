@@ -7,7 +7,8 @@ const serveStatic = require('serve-handler');
 const PROJECT_DIRECTORY = path.dirname(__dirname);
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev', 'dist');
 
-const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
+const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 /** Exports the dev entry point for the browser. */
 function buildPreview() {
@@ -70,4 +71,12 @@ async function setSlider(page, name, value) {
   await slider.click({ position: { x: 4 + ((width - 8) * (value - 1)) / 4, y: height / 2 } });
 }
 
-module.exports = { PHONE, PROJECT_DIRECTORY, buildPreview, startPreview, pressControl, setSlider };
+module.exports = {
+  PHONE,
+  SMALL_PHONE,
+  PROJECT_DIRECTORY,
+  buildPreview,
+  startPreview,
+  pressControl,
+  setSlider,
+};

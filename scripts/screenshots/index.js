@@ -1,11 +1,10 @@
 // Usage: npm run screenshots -- [--variant softLight] [--filter home] [--skip-build]
 const path = require('node:path');
 const { parseArgs } = require('node:util');
-const { buildPreview, PHONE, PROJECT_DIRECTORY, startPreview } = require('../preview');
+const { buildPreview, PHONE, PROJECT_DIRECTORY, SMALL_PHONE, startPreview } = require('../preview');
 const { enlargeText } = require('./enlargeText');
 const { STATES } = require('./states');
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 const SETTLE_DELAY_MS = 350;
 
 const VARIANTS = {

@@ -1,0 +1,1 @@
+module.exports = { transform: {}, testTimeout: 120_000 };
