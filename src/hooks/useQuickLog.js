@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { getQuickLogConfirmation } from '../copy/logText';
 import { useActions, useServices } from './useAppStore';
 import { useFeedback } from './useFeedback';
@@ -8,17 +9,20 @@ export function useQuickLog(dateKey) {
   const { haptics } = useServices();
   const { showToast, showSaveError } = useFeedback();
 
-  function confirmLogs(logs) {
-    // Empty after the second tap of a double tap.
-    if (logs.length === 0) return;
-    const logIds = logs.map((log) => log.id);
-    haptics.playSuccess();
-    showToast(getQuickLogConfirmation(logs), {
-      label: 'Undo',
-      onPress: () => deleteLogs(dateKey, logIds).catch(showSaveError),
-    });
-  }
-
-  return (routines, version) =>
-    addLogs({ routines, dateKey, version }).then(confirmLogs, showSaveError);
+  return useCallback(
+    (routines, version) => {
+      function confirmLogs(logs) {
+        // Empty after the second tap of a double tap.
+        if (logs.length === 0) return;
+        const logIds = logs.map((log) => log.id);
+        haptics.playSuccess();
+        showToast(getQuickLogConfirmation(logs), {
+          label: 'Undo',
+          onPress: () => deleteLogs(dateKey, logIds).catch(showSaveError),
+        });
+      }
+      addLogs({ routines, dateKey, version }).then(confirmLogs, showSaveError);
+    },
+    [dateKey, addLogs, deleteLogs, haptics, showToast, showSaveError],
+  );
 }

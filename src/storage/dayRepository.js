@@ -3,7 +3,7 @@ import {
   createUnreadableDayRecord,
   isEmptyDayRecord,
 } from '../domain/dayRecords';
-import { matchesHistoryFilter } from '../domain/history';
+import { filterLogs, matchesHistoryFilter } from '../domain/history';
 import { dayRecordSchema } from '../domain/schemas/records';
 import { getDayKeyPrefix } from './keys';
 import {
@@ -15,7 +15,9 @@ import {
   writeValue,
 } from './values';
 
-export const HISTORY_PAGE_SIZE = 14;
+// A page ends at whichever limit it reaches first; either fills more than one screen.
+const PAGE_DAY_COUNT = 14;
+const PAGE_LOG_COUNT = 30;
 
 function parseDayRecord({ dateKey, text }) {
   if (text === null) return createEmptyDayRecord(dateKey);
@@ -31,6 +33,11 @@ function parseDayRecord({ dateKey, text }) {
 /** Returns substrings that the JSON of every day matching the filter contains. */
 function getRequiredSubstrings({ routineId, category, hasPhotos }) {
   return [routineId, category, hasPhotos && 'fileName'].filter(Boolean).map((value) => `${value}"`);
+}
+
+function isPageFull(dayRecords, filter) {
+  const logs = dayRecords.flatMap((dayRecord) => filterLogs(dayRecord.logs, filter));
+  return dayRecords.length >= PAGE_DAY_COUNT || logs.length >= PAGE_LOG_COUNT;
 }
 
 export function createDayRepository(storage, generation) {
@@ -83,11 +90,11 @@ export function createDayRepository(storage, generation) {
       typeof text !== 'string' || substrings.every((substring) => text.includes(substring));
 
     const dayRecords = [];
-    for (const batch of splitIntoBatches(dateKeys, HISTORY_PAGE_SIZE)) {
-      const candidates = (await readEntries(batch)).filter(isCandidate).map(parseDayRecord);
-      dayRecords.push(...candidates.filter((dayRecord) => matchesHistoryFilter(dayRecord, filter)));
-      if (dayRecords.length >= HISTORY_PAGE_SIZE && batch.at(-1) !== dateKeys.at(-1)) {
-        return { dayRecords, nextCursor: batch.at(-1) };
+    for (const batch of splitIntoBatches(dateKeys, PAGE_DAY_COUNT)) {
+      for (const entry of (await readEntries(batch)).filter(isCandidate)) {
+        const dayRecord = parseDayRecord(entry);
+        if (matchesHistoryFilter(dayRecord, filter)) dayRecords.push(dayRecord);
+        if (isPageFull(dayRecords, filter)) return { dayRecords, nextCursor: entry.dateKey };
       }
     }
     return { dayRecords, nextCursor: null };

@@ -9,10 +9,10 @@ const BATCH_SIZE = 50;
 
 export const READ_FAILED = Symbol('READ_FAILED');
 
-export function splitIntoBatches(items, batchSize = BATCH_SIZE) {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
+export function* splitIntoBatches(items, batchSize = BATCH_SIZE) {
+  for (let start = 0; start < items.length; start += batchSize) {
+    yield items.slice(start, start + batchSize);
+  }
 }
 
 export function parseValue(schema, text) {

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { getLoggableDateKeys } from '../domain/dates';
+import { shiftDateKey } from '../domain/dates';
 import { ignoreError } from '../domain/errors';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { activateGeneration, loadActiveGeneration } from '../storage/generations';
@@ -54,12 +54,13 @@ export async function readStoredState(services) {
     localTime: services.clock.getLocalTime(),
     repository: null,
   };
+  const { dateKey } = state.localTime;
   try {
     state.repository = await openRepository(services);
     const [settings, routineList, dayRecords] = await Promise.all([
       state.repository.mergeRestoredSettings(state.settings),
       state.repository.loadRoutineList(),
-      state.repository.loadDayRecords(getLoggableDateKeys(state.localTime.dateKey)),
+      state.repository.loadDayRecords([dateKey, shiftDateKey(dateKey, -1)]),
     ]);
     return {
       ...state,

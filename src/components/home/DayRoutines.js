@@ -36,7 +36,7 @@ export function DayRoutines({ routines, dayRecord, suggestedVersion }) {
         log={findRoutineLog(dayRecord, routine.id)}
         dateKey={dayRecord.date}
         suggestedVersion={suggestedVersion}
-        onQuickLog={() => logRoutines([routine], suggestedVersion)}
+        onQuickLog={logRoutines}
       />
     );
   }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { LOGGED_VERSION_LABELS, VERSION_LABELS } from '../../copy/labels';
 import { formatEarnedPoints } from '../../copy/logText';
 import { formatCount } from '../../copy/phrases';
@@ -28,20 +29,29 @@ function describeExistingLog(routine, log) {
   };
 }
 
-export function HomeRoutineRow({ routine, log, dateKey, suggestedVersion, onQuickLog }) {
+export const HomeRoutineRow = memo(function HomeRoutineRow({
+  routine,
+  log,
+  dateKey,
+  suggestedVersion,
+  onQuickLog,
+}) {
   const navigation = useNavigation();
   const { version, status, detail, buttonLabel } = log
     ? describeExistingLog(routine, log)
     : describeSuggestion(routine, suggestedVersion);
+
+  function handleButtonPress() {
+    if (log) navigation.navigate('LogDetail', { dateKey, logId: log.id });
+    else onQuickLog([routine], suggestedVersion);
+  }
 
   const button = (
     <QuickLogButton
       label={buttonLabel}
       version={version}
       isLogged={Boolean(log)}
-      onPress={
-        log ? () => navigation.navigate('LogDetail', { dateKey, logId: log.id }) : onQuickLog
-      }
+      onPress={handleButtonPress}
     />
   );
 
@@ -60,4 +70,4 @@ export function HomeRoutineRow({ routine, log, dateKey, suggestedVersion, onQuic
       </Row>
     </RoutineRow>
   );
-}
+});

@@ -91,6 +91,7 @@ export function ProgressScreen({ navigation }) {
         ListFooterComponent={footer}
         onEndReached={status === 'idle' ? loadMore : undefined}
         onEndReachedThreshold={1}
+        windowSize={7}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />

@@ -99,12 +99,12 @@ describe('saving logs', () => {
 describe('storage access with a year of history', () => {
   const dayRecords = buildHistory([routine], TODAY, 365);
 
-  it('reads only the 8 loggable days at launch', async () => {
+  it('reads only today and yesterday at launch', async () => {
     const { services } = await createStore({ dayRecords });
     const dayReads = getStorageOperations(services, 'read').filter(({ key }) =>
       key.includes(':day:'),
     );
-    expect(dayReads).toHaveLength(8);
+    expect(dayReads).toHaveLength(2);
   });
 
   it('does not list the keys at launch', async () => {
