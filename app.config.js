@@ -32,11 +32,14 @@ module.exports = {
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
     './plugins/withAsyncStorageSize',
     './plugins/withPhotoBackupExclusion',
+    './plugins/withoutPushEntitlement',
     [
       'expo-splash-screen',
       {
@@ -69,7 +72,8 @@ module.exports = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#F2A33C' }],
     'expo-secure-store',
-    'expo-localization',
+    // The text is English, so the layout stays left to right in every locale.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
   extra: {

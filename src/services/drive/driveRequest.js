@@ -46,7 +46,12 @@ export function createRequestSender({ auth, baseUrl, timeoutMs, retryDelaysMs = 
         return await axios.request({
           ...config,
           baseURL: baseUrl,
-          headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
+          headers: {
+            ...config.headers,
+            Authorization: `Bearer ${accessToken}`,
+            // Keeps downloaded photos and records out of the platform's HTTP disk cache.
+            'Cache-Control': 'no-store',
+          },
           responseType: 'arraybuffer',
           validateStatus: null,
           signal: requestSignal,
