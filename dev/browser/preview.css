@@ -1,4 +1,14 @@
-/* Makes the browser's form controls behave like the native ones. */
+/* Gives the preview a phone's width, and form controls that behave like the native ones. */
+
+body {
+  background: #e8e4dd;
+}
+
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+}
 
 textarea {
   field-sizing: content;

@@ -45,6 +45,7 @@ export function createFakeDeviceInfo({ appVersion = '1.0.0', fontScale = 1, ...l
     appVersion,
     deviceLabel: 'Pixel 8',
     getFontScale: () => fontScale,
+    isScreenReaderEnabled: async () => false,
     getLocale: () => ({ languageTag: 'en-US', firstWeekday: 1, uses24HourClock: false, ...locale }),
   };
 }

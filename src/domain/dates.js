@@ -9,7 +9,7 @@ export function formatDateKey(date) {
 }
 
 /** Returns local noon, because some zones skip midnight at a daylight saving change. */
-export function parseDateKey(dateKey) {
+function parseDateKey(dateKey) {
   return parseISO(`${dateKey}T12:00`);
 }
 

@@ -20,7 +20,7 @@ export function hasActiveReminder({ archived, reminder }) {
 }
 
 /** All seven weekdays become one daily request (`weekday: null`), because iOS keeps only 64. */
-export function getReminderRequests(routine) {
+function getReminderRequests(routine) {
   if (!hasActiveReminder(routine)) return [];
   const { id, name, reminder } = routine;
   const { days, hour, minute } = reminder;

@@ -1,6 +1,6 @@
 // The valibot resolver would add a second, CommonJS copy of valibot to the bundle.
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getSaveErrorMessage } from '../copy/errorText';
@@ -30,7 +30,8 @@ export function useScreenForm({ schema, defaultValues, hasOtherChanges = false }
   const { isDirty, submitCount } = form.formState;
   const [runTask, isSaving] = useExclusiveTask();
   const [saveError, setSaveError] = useState(null);
-  const [isClosing, setIsClosing] = useState(false);
+  const [closeAction, setCloseAction] = useState(null);
+  const isClosing = closeAction !== null;
 
   usePreventRemove((isDirty || hasOtherChanges) && !isClosing, async ({ data }) => {
     if (await requestConfirmation(DISCARD_DIALOG)) navigation.dispatch(data.action);
@@ -38,8 +39,8 @@ export function useScreenForm({ schema, defaultValues, hasOtherChanges = false }
 
   // In an effect, so that usePreventRemove has been disabled first.
   useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
+    if (closeAction) navigation.dispatch(closeAction);
+  }, [closeAction, navigation]);
 
   /** Runs `task` once at a time and reports its rejection in `saveError`. */
   async function runSave(task) {
@@ -55,6 +56,6 @@ export function useScreenForm({ schema, defaultValues, hasOtherChanges = false }
     saveError,
     runSave,
     submitForm: (onValid) => runSave(form.handleSubmit(onValid)),
-    closeScreen: () => setIsClosing(true),
+    closeScreen: (action = CommonActions.goBack()) => setCloseAction(action),
   };
 }

@@ -23,8 +23,9 @@ export function useReminderNavigation(navigation) {
   useEffect(() => {
     if (!canOpenReminder || hasOverlay) return;
     consumeTappedReminder().then((params) => {
-      const topRoute = navigation.getState().routes.at(-1);
-      const isAlreadyOpen = topRoute.name === 'RunRoutine' && shallow(topRoute.params, params);
+      // Two open forms for one log would overwrite each other's note and photos.
+      const { routes } = navigation.getState();
+      const isAlreadyOpen = routes.some((route) => shallow(route.params, params));
       if (params && !isAlreadyOpen) navigation.push('RunRoutine', params);
     });
   }, [canOpenReminder, hasOverlay, consumeTappedReminder, navigation]);

@@ -1,7 +1,7 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { modelName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
-import { PixelRatio } from 'react-native';
+import { AccessibilityInfo, PixelRatio } from 'react-native';
 
 export const deviceInfo = {
   appVersion: nativeApplicationVersion,
@@ -9,6 +9,7 @@ export const deviceInfo = {
   deviceLabel: modelName ?? 'Phone',
 
   getFontScale: () => PixelRatio.getFontScale(),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
 
   getLocale() {
     const { firstWeekday, uses24hourClock } = getCalendars()[0];

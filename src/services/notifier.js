@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 const CHANNEL_ID = 'reminders';
 const REMINDER_BODY = 'A moment for you, whenever it suits. Any version counts.';
 
-function toPermissionStatus({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+function toPermissionStatus({ granted, status, canAskAgain }) {
+  // On Android 13, `granted` stays true while the app's notifications are disabled.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   // Android can report status "denied" before the first prompt, so canAskAgain decides.
   return canAskAgain ? 'undetermined' : 'denied';
 }

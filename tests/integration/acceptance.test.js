@@ -12,7 +12,7 @@ import {
   renderApp,
   saveCheckIn,
   sendEvent,
-  setControlValue,
+  setSwitchValue,
   suspendAndResume,
 } from '../utils/app';
 import {
@@ -46,13 +46,13 @@ async function createWeekdayRoutine() {
 async function enableReminder() {
   await openTab('Routines');
   await pressButtons(/^Evening skin/, 'Edit');
-  await setControlValue('Reminder', true);
+  await setSwitchValue('Reminder', true);
 }
 
 async function enableLockAndLeave(services) {
   await openTab('Settings');
   await pressButton(/^App lock/);
-  await setControlValue('Lock Enoughly', true);
+  await setSwitchValue('Lock Enoughly', true);
   await enterPasscode('1234');
   await pressButton('Continue');
   await enterPasscode('1234');

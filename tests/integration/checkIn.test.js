@@ -5,7 +5,8 @@ import {
   pressButton,
   pressButtons,
   saveCheckIn,
-  setControlValue,
+  sendEvent,
+  setSliderValue,
 } from '../utils/app';
 import { failStorageWrites, readStoredData } from '../utils/services';
 
@@ -27,8 +28,17 @@ describe('check-in', () => {
 
   it('updates the suggestion as a slider moves', async () => {
     await pressButton('Check in');
-    await setControlValue('Stress', 4);
+    await setSliderValue('Stress', 4);
     expect(screen.getByLabelText('Today’s suggestion: Light')).toBeOnTheScreen();
+  });
+
+  it('lets a screen reader adjust a scale up to its maximum', async () => {
+    await pressButton('Check in');
+    const slider = screen.getByRole('adjustable', { name: 'Energy' });
+    for (let count = 0; count < 3; count += 1) {
+      await sendEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    }
+    expect(slider).toHaveAccessibilityValue({ text: 'Bright' });
   });
 
   it('shows the answers in the snapshot', async () => {

@@ -6,6 +6,7 @@ import {
   emitSystemEvent,
   enterPasscode,
   fillField,
+  openTab,
   pressAndroidBack,
   pressButton,
   pressButtons,
@@ -151,6 +152,15 @@ describe('after unlocking', () => {
     await pressButton('Choose a day');
     await suspendAndResume(services, 120_000);
     expect(screen.getByText('Yesterday', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('drops an open dialog when the data is erased from the lock screen', async () => {
+    await openTab('Routines');
+    await pressButtons(/^Evening skin/, 'Delete');
+    await suspendAndResume(services, 120_000);
+    await pressButtons('Forgot passcode?', 'Erase all data', 'Erase everything');
+    expect(screen.getByLabelText('Slide 1 of 3')).toBeOnTheScreen();
+    expect(screen.queryByText(/Evening skin/)).not.toBeOnTheScreen();
   });
 
   it('keeps the draft when choosing a photo takes two minutes', async () => {

@@ -7,7 +7,7 @@ import {
   pressButton,
   pressButtons,
   relaunchApp,
-  setControlValue,
+  setSwitchValue,
   suspendAndResume,
 } from '../utils/app';
 import { readStoredSettings } from '../utils/services';
@@ -27,7 +27,7 @@ describe('turning the lock on', () => {
   beforeEach(async () => {
     services = await launchApp();
     await openLockSettings();
-    await setControlValue('Lock Enoughly', true);
+    await setSwitchValue('Lock Enoughly', true);
   });
 
   it('requires 4 digits', async () => {
@@ -79,7 +79,7 @@ describe('with the lock on', () => {
     [TEST_PASSCODE, false],
     ['0000', true],
   ])('after turning off with passcode %s has lockEnabled %s', async (passcode, lockEnabled) => {
-    await setControlValue('Lock Enoughly', false);
+    await setSwitchValue('Lock Enoughly', false);
     await enterPasscode(passcode);
     expect(await readStoredSettings(services)).toMatchObject({ lockEnabled });
   });

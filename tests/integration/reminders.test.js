@@ -10,7 +10,7 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  setControlValue,
+  setSwitchValue,
   suspendAndResume,
 } from '../utils/app';
 import { createSeededServices, readStoredRoutines } from '../utils/services';
@@ -128,14 +128,14 @@ describe('permission', () => {
     await launchWithPermission('undetermined', { routines: [buildRoutine()] });
     await chooseRoutineAction('Edit');
     expect(notifier.promptCount).toBe(0);
-    await setControlValue('Reminder', true);
+    await setSwitchValue('Reminder', true);
     expect(notifier.promptCount).toBe(1);
   });
 
   it('does not block saving when denied', async () => {
     await launchWithPermission('denied', { routines: [buildRoutine()] });
     await chooseRoutineAction('Edit');
-    await setControlValue('Reminder', true);
+    await setSwitchValue('Reminder', true);
     await pressButton('Save routine');
     expect(await readStoredRoutines(services)).toMatchObject([{ reminder: { enabled: true } }]);
   });
@@ -161,7 +161,7 @@ describe('the limit of 64 requests', () => {
       routines: [buildRoutine({ days }), ...buildRoutinesWithReminders(10, [1, 2, 3, 4, 5, 6])],
     });
     await chooseRoutineAction('Edit');
-    await setControlValue('Reminder', true);
+    await setSwitchValue('Reminder', true);
     await pressControl('checkbox', 'Tuesday');
     await pressControl('checkbox', 'Wednesday');
     expect(screen.queryByText('No room for this reminder yet')).not.toBeOnTheScreen();
@@ -197,6 +197,13 @@ describe('tapping a reminder', () => {
     await tapReminder();
     await pressButton('Back');
     expect(screen.getByLabelText('Mood note')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('does not open a second form for a log that is being edited', async () => {
+    await launchWithPermission('granted');
+    await pressButtons('Log Evening skin as Full', 'Open log for Evening skin');
+    await tapReminder();
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
   });
 
   it('stays on Home for a deleted routine', async () => {

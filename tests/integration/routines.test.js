@@ -50,8 +50,14 @@ describe('Routines', () => {
 
   it('runs a routine on a day that it is not scheduled', async () => {
     await pressButtons(/^Long bath/, 'Do it today', 'Finish Light');
-    await openTab('Home');
     expect(screen.getByLabelText(/^Long bath, Light done/)).toBeOnTheScreen();
+  });
+
+  it('returns to Home after each run', async () => {
+    await pressButtons(/^Long bath/, 'Do it today', 'Finish Light');
+    await openTab('Routines');
+    await pressButtons(/^Evening skin/, 'Do it today', 'Finish Light');
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   it('keeps the routine when deleting is declined', async () => {

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { DeviceEventEmitter, View } from 'react-native';
@@ -25,12 +26,12 @@ const nativeViews = {
   TimePicker: (props) => <View testID="time-picker" {...props} />,
 };
 
-export function advanceTimers(durationMs) {
+function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Each step lets an effect start the next asynchronous action, such as a load after a mount. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) await advanceTimers(SETTLE_STEP_MS);
 }
 
@@ -83,8 +84,11 @@ export function fillField(label, text) {
   return sendEvent(screen.getByLabelText(label), 'changeText', text);
 }
 
-/** Sets a slider or a switch. */
-export function setControlValue(label, value) {
+export function setSliderValue(label, value) {
+  return sendEvent(screen.getByLabelText(label).findByType(Slider), 'valueChange', value);
+}
+
+export function setSwitchValue(label, value) {
   return sendEvent(screen.getByLabelText(label), 'valueChange', value);
 }
 
@@ -119,7 +123,7 @@ export async function suspendAndResume({ appState, clock }, durationMs = 0) {
 /** `sliderValues` maps slider labels to values. */
 export async function saveCheckIn(sliderValues, emotions = []) {
   await pressButton(/^(Check in|Edit check-in)$/);
-  for (const [label, value] of Object.entries(sliderValues)) await setControlValue(label, value);
+  for (const [label, value] of Object.entries(sliderValues)) await setSliderValue(label, value);
   for (const emotion of emotions) await pressControl('checkbox', emotion);
   await pressButton('Save check-in');
 }

@@ -11,6 +11,7 @@ import { Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 
 const THUMB_SIZE = 28;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ScaleSlider({ control, scale, label }) {
   const styles = useStyles();
@@ -25,6 +26,11 @@ export function ScaleSlider({ control, scale, label }) {
     field.onChange(value);
   }
 
+  function handleAdjustAction({ nativeEvent }) {
+    const value = field.value + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (value >= MIN_SCALE_VALUE && value <= MAX_SCALE_VALUE) handleValueChange(value);
+  }
+
   return (
     <View>
       <Row isSpread isWrapping aria-hidden>
@@ -33,17 +39,23 @@ export function ScaleSlider({ control, scale, label }) {
           {word}
         </AppText>
       </Row>
-      <View style={styles.control}>
+      {/* This view is the accessible element: on iOS the slider's wrapper does not forward actions. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={word}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAdjustAction}
+        style={styles.control}
+      >
         <ProgressBar fraction={fraction} style={styles.track} />
         <View style={styles.thumbRange}>
           <View style={[styles.thumb, { left: `${fraction * 100}%` }]} />
         </View>
-        {/* The native slider handles touch and accessibility; it cannot draw a gradient track. */}
+        {/* The native slider only handles touch; it cannot draw a gradient track. */}
         <Slider
-          accessible
-          role="slider"
-          accessibilityLabel={label}
-          accessibilityValue={{ text: word }}
+          importantForAccessibility="no-hide-descendants"
           value={field.value}
           onValueChange={handleValueChange}
           minimumValue={MIN_SCALE_VALUE}

@@ -2,7 +2,7 @@ import { Text } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { textStyles } from '../../styles/textStyles';
 
-export const LIMITED_FONT_SCALE = 1.35;
+const LIMITED_FONT_SCALE = 1.35;
 
 const HEADING_VARIANTS = ['display', 'title', 'heading'];
 

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
 
@@ -13,7 +14,12 @@ export function ScreenBackground({ children }) {
       locations={GRADIENT_LOCATIONS}
       style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      {children}
+      <View style={styles.column}>{children}</View>
     </LinearGradient>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a phone's line length on a foldable or a tablet.
+  column: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center' },
+});

@@ -33,7 +33,7 @@ export function TextField({ control, name, label, placeholder, maxLength, isNote
         label={label}
         placeholder={placeholder}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) => field.onChange(isNote ? text : text.replace(/[\r\n]+/g, ' '))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         submitBehavior={isNote ? 'newline' : 'blurAndSubmit'}

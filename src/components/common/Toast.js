@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/usePalette';
 import { durationMs, MIN_TARGET_SIZE, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
@@ -16,14 +16,17 @@ const TAB_BAR_OFFSET = 72;
 export function Toast({ message, action, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { deviceInfo } = useServices();
   useAnnouncement(message);
 
   useEffect(() => {
-    const timerPromise = AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) =>
-      setTimeout(onDismiss, isEnabled ? SCREEN_READER_TIMEOUT_MS : TIMEOUT_MS),
-    );
+    const timerPromise = deviceInfo
+      .isScreenReaderEnabled()
+      .then((isEnabled) =>
+        setTimeout(onDismiss, isEnabled ? SCREEN_READER_TIMEOUT_MS : TIMEOUT_MS),
+      );
     return () => timerPromise.then(clearTimeout);
-  }, [onDismiss]);
+  }, [deviceInfo, onDismiss]);
 
   function handleAction() {
     onDismiss();

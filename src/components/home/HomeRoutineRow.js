@@ -42,7 +42,7 @@ export const HomeRoutineRow = memo(function HomeRoutineRow({
     : describeSuggestion(routine, suggestedVersion);
 
   function handleButtonPress() {
-    if (log) navigation.navigate('LogDetail', { dateKey, logId: log.id });
+    if (log) navigation.navigate('LogDetail', { routineId: routine.id, dateKey });
     else onQuickLog([routine], suggestedVersion);
   }
 

@@ -11,6 +11,8 @@ import { LogRow } from './LogRow';
 export function DaySheet({ dateKey, onOpenLog, onClose }) {
   const { formatLongDate } = useDateFormatter();
   const dayRecord = useDayRecord(dateKey);
+  if (!dayRecord) return null;
+
   const { checkIn, logs, isUnreadable } = dayRecord;
   return (
     <Sheet title={formatLongDate(dateKey)} onClose={onClose}>

@@ -23,7 +23,7 @@ function RequestLimitNotice({ routineId, reminder }) {
     <Notice
       icon="alert-circle-outline"
       title="No room for this reminder yet"
-      message={`Your phone keeps ${maxRequestCount} reminders, and each chosen day uses one; every day counts as just one. Change the days or turn off another reminder. The routine still saves.`}
+      message={`Your phone keeps ${maxRequestCount} reminders, and each chosen weekday uses one. All seven together use just one. Change the days or turn off another reminder. The routine still saves.`}
       isAnnounced
     />
   );

@@ -12,6 +12,7 @@ export function IllustratedCard({ version, headline, line, children }) {
   return (
     <View style={[styles.card, { backgroundColor: colors.tint }]}>
       <VersionIllustration version={version} />
+      <View style={styles.minHeightSpacer} />
       <View style={[styles.content, isLargeText ? styles.aboveArtwork : styles.besideArtwork]}>
         <AppText variant="heading" role="heading" color={colors.text}>
           {headline}
@@ -27,7 +28,7 @@ export function IllustratedCard({ version, headline, line, children }) {
 
 const useStyles = createStylesHook((palette) => ({
   card: {
-    minHeight: 190,
+    flexDirection: 'row',
     borderRadius: radius.large,
     borderWidth: 2,
     borderColor: palette.outlineWidth ? palette.border : palette.surface,
@@ -36,6 +37,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   content: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.xl },
   besideArtwork: { width: '70%', paddingRight: 0, paddingBottom: spacing.page },
-  aboveArtwork: { paddingBottom: '48%' },
+  aboveArtwork: { width: '100%', paddingBottom: '48%' },
+  // Percentage padding is relative to the width, so the card is never shorter than its artwork.
+  minHeightSpacer: { paddingTop: '53%' },
   line: { marginRight: spacing.md, marginBottom: spacing.sm },
 }));

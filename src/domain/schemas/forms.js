@@ -4,7 +4,7 @@ import { checkInSchema, logSchema, routineSchema, stepSchema, stepsSchema } from
 
 // Form schemas normalize typed input and then apply the record schemas' rules.
 
-export function normalizeLine(text) {
+function normalizeLine(text) {
   return text.trim().replace(/[\t\r\n ]+/g, ' ');
 }
 

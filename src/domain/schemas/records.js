@@ -38,7 +38,7 @@ export const stepsSchema = v.pipe(
   v.check(haveUniqueIds),
 );
 
-export const reminderSchema = v.pipe(
+const reminderSchema = v.pipe(
   v.object({
     id: idSchema,
     hour: createIntegerSchema(0, 23),

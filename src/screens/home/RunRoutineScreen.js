@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { Screen } from '../../components/common/Screen';
@@ -51,7 +52,9 @@ export function RunRoutineScreen({ navigation, route }) {
       await saveLog({ routine, dateKey, draft, replacedLogId: existingLog?.id });
       haptics.playSuccess();
       showToast(getLogConfirmation(version, calculatePoints(routine.points, version)));
-      closeScreen();
+      // A reminder can open this screen above another form, whose draft must stay.
+      const isAboveTabs = navigation.getState().index === 1;
+      closeScreen(isAboveTabs ? StackActions.popTo('Tabs', { screen: 'Home' }) : undefined);
     });
   }
 

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { LogNoteField, LogSubtitle, VersionSteps } from '../../components/logs/LogFields';
 import { VersionTiles } from '../../components/logs/VersionTiles';
 import { PhotoField } from '../../components/photos/PhotoField';
+import { findRoutineLog } from '../../domain/dayRecords';
 import { getLogFormValues } from '../../domain/logs';
 import { logFormSchema } from '../../domain/schemas/forms';
 import { useActions, useRoutine } from '../../hooks/useAppStore';
@@ -25,13 +26,13 @@ const DELETE_DIALOG = {
 };
 
 export function LogDetailScreen({ navigation, route }) {
-  const { dateKey, logId } = route.params;
+  const { routineId, dateKey } = route.params;
   const { updateLog, deleteLogs } = useActions();
   const { requestConfirmation, showToast } = useFeedback();
   const dayRecord = useDayRecord(dateKey);
   // Fixed at mount, so that the screen still renders while it closes after a delete.
-  const [log] = useState(() => dayRecord.logs.find(({ id }) => id === logId));
-  const isRoutineDeleted = !useRoutine(log.routineId);
+  const [log] = useState(() => findRoutineLog(dayRecord, routineId));
+  const isRoutineDeleted = !useRoutine(routineId);
   const [version, setVersion] = useState(log.version);
   const { form, submitForm, runSave, submitCount, isSaving, saveError, closeScreen } =
     useScreenForm({
@@ -42,14 +43,14 @@ export function LogDetailScreen({ navigation, route }) {
   const photos = useWatch({ control: form.control, name: 'photos' });
 
   async function saveChanges(values) {
-    await updateLog({ dateKey, logId, draft: { ...values, version } });
+    await updateLog({ dateKey, logId: log.id, draft: { ...values, version } });
     showToast('Changes saved');
     closeScreen();
   }
 
   async function confirmDelete() {
     if (!(await requestConfirmation(DELETE_DIALOG))) return;
-    await deleteLogs(dateKey, [logId]);
+    await deleteLogs(dateKey, [log.id]);
     showToast('Log deleted');
     closeScreen();
   }
@@ -63,7 +64,7 @@ export function LogDetailScreen({ navigation, route }) {
       label="Compare"
       variant="link"
       style={{ marginVertical: -spacing.md }}
-      onPress={() => navigation.navigate('Compare', { routineId: log.routineId, dateKey, photos })}
+      onPress={() => navigation.navigate('Compare', { routineId, dateKey, photos })}
     />
   );
 

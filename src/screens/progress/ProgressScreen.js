@@ -34,7 +34,7 @@ export function ProgressScreen({ navigation }) {
   const openLog = useCallback(
     (log) => {
       setSelectedDateKey(null);
-      navigation.navigate('LogDetail', { dateKey: log.date, logId: log.id });
+      navigation.navigate('LogDetail', { routineId: log.routineId, dateKey: log.date });
     },
     [navigation],
   );

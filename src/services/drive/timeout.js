@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/errors';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 function createCancelledError() {
   return new AppError('cancelled', 'signal was aborted');

@@ -71,9 +71,10 @@ export async function runBackup(context, job, { allowExistingBackups }) {
   const { clock, deviceInfo, driveClient } = services;
 
   const driveFiles = await driveClient.list({ signal: job.signal });
-  const isFirstBackup = get().settings.lastBackupFileId === null;
-  if (isFirstBackup && !allowExistingBackups && getBackups(driveFiles).length > 0) {
-    throw new AppError('existingBackups', 'Drive has backups and lastBackupFileId is null');
+  // False after a reinstall, and after connecting a different Google account.
+  const hasOwnBackup = driveFiles.some(({ id }) => id === get().settings.lastBackupFileId);
+  if (!hasOwnBackup && !allowExistingBackups && getBackups(driveFiles).length > 0) {
+    throw new AppError('existingBackups', 'Drive has backups, but not lastBackupFileId');
   }
 
   const { generation, settings, records } = await readSnapshot(context);

@@ -83,7 +83,8 @@ describe('pending requests', () => {
 
 describe('permission', () => {
   it.each([
-    [{ granted: true }, 'granted'],
+    [{ granted: true, status: 'granted' }, 'granted'],
+    [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
     [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
     [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
   ])('maps %j to %s', async (response, expectedStatus) => {
