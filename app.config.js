@@ -39,6 +39,7 @@ module.exports = {
   plugins: [
     './plugins/withAsyncStorageSize',
     './plugins/withPhotoBackupExclusion',
+    './plugins/withReleaseSourceMap',
     './plugins/withoutPushEntitlement',
     [
       'expo-splash-screen',
