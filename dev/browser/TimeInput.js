@@ -1,10 +1,9 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { textStyles } from '../../src/styles/textStyles';
 
 /** Stands in for @react-native-community/datetimepicker in time mode. */
 export function TimeInput({ value, themeVariant, onValueChange }) {
   function handleChange(event) {
-    if (event.target.value) onValueChange(event, new Date(`2020-01-15T${event.target.value}`));
+    if (event.target.value) onValueChange(event, new Date(`2020-01-15T${event.target.value}Z`));
   }
 
   const style = {
@@ -21,7 +20,7 @@ export function TimeInput({ value, themeVariant, onValueChange }) {
     <input
       type="time"
       aria-label="Time"
-      defaultValue={lightFormat(value, 'HH:mm')}
+      defaultValue={value.toISOString().slice(11, 16)}
       onChange={handleChange}
       style={style}
     />

@@ -12,6 +12,7 @@ export function createFakeNotifier(clock) {
     shouldFailScheduling: false,
     requests: [],
 
+    rearmRequests: async () => {},
     getPermissionStatus: async () => notifier.permission,
     listScheduledRequests: async () => [...notifier.requests],
 

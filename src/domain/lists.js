@@ -16,10 +16,3 @@ export function moveItem(items, fromIndex, toIndex) {
 export function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
-
-/** Replaces the record that has the same id, or appends it. */
-export function upsertById(records, record) {
-  return records.some(({ id }) => id === record.id)
-    ? records.map((existing) => (existing.id === record.id ? record : existing))
-    : [...records, record];
-}

@@ -21,17 +21,12 @@ export function applyLogDraft(log, { version, checkedStepIds, note, photos }) {
   };
 }
 
-/** Snapshots the routine, so that editing or deleting it does not change history. */
+/** A log keeps these fields, so that editing or deleting its routine does not change history. */
+export function createRoutineSnapshot({ id, name, category, points, steps }) {
+  return { routineId: id, routineName: name, category, routinePoints: points, steps };
+}
+
 export function createLog({ id, routine, dateKey, createdAt, draft }) {
-  const snapshot = {
-    id,
-    routineId: routine.id,
-    routineName: routine.name,
-    category: routine.category,
-    routinePoints: routine.points,
-    steps: routine.steps,
-    date: dateKey,
-    createdAt,
-  };
-  return applyLogDraft(snapshot, { ...EMPTY_FORM_VALUES, ...draft });
+  const log = { id, ...createRoutineSnapshot(routine), date: dateKey, createdAt };
+  return applyLogDraft(log, { ...EMPTY_FORM_VALUES, ...draft });
 }

@@ -8,11 +8,9 @@ export function createReminder({ id, timeOfDay, days }) {
   return { id, hour, minute: 0, days, enabled: true, osNotificationIds: [] };
 }
 
-/** A reminder follows the routine's days for as long as the two are equal. */
-export function followRoutineDays(reminder, previousDays, days) {
-  return reminder && areSameWeekdays(reminder.days, previousDays)
-    ? { ...reminder, days }
-    : reminder;
+/** A reminder follows the routine's days unless it has days of its own. */
+export function hasCustomReminderDays({ days, reminder }) {
+  return reminder !== null && !areSameWeekdays(reminder.days, days);
 }
 
 export function hasActiveReminder({ archived, reminder }) {

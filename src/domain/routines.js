@@ -22,11 +22,12 @@ export function getActiveRoutines(routines) {
   return routines.filter((routine) => !routine.archived);
 }
 
-/** Returns the active routines that are scheduled for the day or were logged on it. */
+/** Returns the active routines that are scheduled for the day, and any that were logged on it. */
 export function getDayRoutines(routines, dayRecord) {
   const weekday = getWeekday(dayRecord.date);
-  return getActiveRoutines(routines).filter(
-    (routine) => routine.days.includes(weekday) || findRoutineLog(dayRecord, routine.id),
+  return routines.filter(
+    ({ id, archived, days }) =>
+      (!archived && days.includes(weekday)) || findRoutineLog(dayRecord, id),
   );
 }
 

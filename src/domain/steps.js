@@ -14,11 +14,24 @@ export function getOmittedSteps(steps, version) {
   return sortByOrder(steps).filter((step) => !versionSteps.includes(step));
 }
 
+function getVersionStepIds(steps, version) {
+  return getVersionSteps(steps, version).map((step) => step.id);
+}
+
 /** Checking is optional: with none of the version's steps checked, all of them count as done. */
 export function getDoneStepIds(steps, version, checkedStepIds) {
-  const stepIds = getVersionSteps(steps, version).map((step) => step.id);
+  const stepIds = getVersionStepIds(steps, version);
   const checkedVersionStepIds = stepIds.filter((id) => checkedStepIds.includes(id));
   return checkedVersionStepIds.length > 0 ? checkedVersionStepIds : stepIds;
+}
+
+/** A fully checked version stays fully checked when a saved log changes to another version. */
+export function convertCheckedStepIds(steps, checkedStepIds, fromVersion, toVersion) {
+  const fromStepIds = getVersionStepIds(steps, fromVersion);
+  const isFullyChecked =
+    checkedStepIds.length === fromStepIds.length &&
+    fromStepIds.every((id) => checkedStepIds.includes(id));
+  return isFullyChecked ? getVersionStepIds(steps, toVersion) : checkedStepIds;
 }
 
 /** Classifies how Light relates to Full: 'sameAsFull', 'firstStep' or 'markedSteps'. */

@@ -3,17 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { subtractPhotos } from '../domain/dayRecords';
 import { MAX_PHOTO_COUNT } from '../domain/limits';
 import { useActions, useServices } from './useAppStore';
-import { useExclusiveTask } from './useExclusiveTask';
 
 /**
  * Manages the `photos` field of a log form. Saving copies the draft files, so all of them are
  * deleted on unmount. `errorCode` is 'cameraDenied', 'libraryUnavailable' or 'imageUnreadable'.
  */
-export function useDraftPhotos(form) {
+export function useDraftPhotos(form, runImport) {
   const { photoSources } = useServices();
   const { importDraftPhotos, deleteDraftPhotos, clearPhotoCaches } = useActions();
   const photos = useWatch({ control: form.control, name: 'photos' });
-  const [runTask, isImporting] = useExclusiveTask();
   const [errorCode, setErrorCode] = useState(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const importPromisesRef = useRef([]);
@@ -38,7 +36,7 @@ export function useDraftPhotos(form) {
   }
 
   function pickPhotos() {
-    return runTask(async () => {
+    return runImport(async () => {
       const sourceUris = await photoSources.pickImageUris(remainingCount).catch(() => null);
       // Older Android pickers ignore the selection limit.
       if (sourceUris) await importImages(sourceUris.slice(0, remainingCount));
@@ -59,13 +57,12 @@ export function useDraftPhotos(form) {
 
   function acceptCapture(sourceUri) {
     setIsCameraOpen(false);
-    return runTask(() => importImages([sourceUri]));
+    return runImport(() => importImages([sourceUri]));
   }
 
   return {
     photos,
     remainingCount,
-    isImporting,
     isCameraOpen,
     errorCode,
     pickPhotos,

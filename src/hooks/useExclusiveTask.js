@@ -1,22 +1,25 @@
 import { useRef, useState } from 'react';
 
-/** Returns `[runTask, isRunning]`. `runTask(task)` is ignored while an earlier task is running. */
+/**
+ * Returns `[runTask, isRunning, waitForTask]`. `runTask(task)` ignores the async function `task`
+ * while an earlier one is running.
+ */
 export function useExclusiveTask() {
   // A ref, because a second tap can arrive before the state update renders.
-  const isRunningRef = useRef(false);
+  const taskPromiseRef = useRef(null);
   const [isRunning, setIsRunning] = useState(false);
 
   async function runTask(task) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+    if (taskPromiseRef.current) return;
     setIsRunning(true);
     try {
-      await task();
+      taskPromiseRef.current = task();
+      await taskPromiseRef.current;
     } finally {
-      isRunningRef.current = false;
+      taskPromiseRef.current = null;
       setIsRunning(false);
     }
   }
 
-  return [runTask, isRunning];
+  return [runTask, isRunning, () => taskPromiseRef.current];
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -17,7 +17,8 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            // iOS has no accessibility trait for the tab role.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

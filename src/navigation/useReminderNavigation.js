@@ -2,17 +2,7 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useHasOverlay } from '../components/common/Overlay';
 import { useActions, useAppStore } from '../hooks/useAppStore';
-import { selectIsBackupJobRunning, selectIsLocked } from '../store/selectors';
-
-function selectCanOpenReminder(state) {
-  return (
-    state.tappedReminderRoutineId !== null &&
-    // A tap can be reported before the foreground event that decides whether to lock.
-    state.isAppActive &&
-    !selectIsLocked(state) &&
-    !selectIsBackupJobRunning(state)
-  );
-}
+import { selectCanOpenReminder } from '../store/selectors';
 
 /** Pushes the routine of a tapped reminder above the current screen, which keeps its draft. */
 export function useReminderNavigation(navigation) {

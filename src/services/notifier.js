@@ -11,6 +11,10 @@ function toPermissionStatus({ granted, status, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+function createContent(title, requestJson) {
+  return { title, body: REMINDER_BODY, sound: true, data: { request: requestJson } };
+}
+
 function createTrigger(weekday, hour, minute) {
   const time = { hour, minute, channelId: CHANNEL_ID };
   if (weekday === null) return { type: 'daily', ...time };
@@ -61,14 +65,30 @@ export function createNotifier(clock) {
       // Each platform reports triggers in its own shape; `data` reads back the same on both.
       const request = { routineId, weekday, hour, minute, timeZone: clock.getLocalTime().timeZone };
       return Notifications.scheduleNotificationAsync({
-        content: {
-          title,
-          body: REMINDER_BODY,
-          sound: true,
-          data: { request: JSON.stringify(request) },
-        },
+        content: createContent(title, JSON.stringify(request)),
         trigger: createTrigger(weekday, hour, minute),
       });
+    },
+
+    /**
+     * Android drops alarms on a force stop while their requests stay listed. Scheduling a request
+     * under its own id sets the alarm again and changes nothing else.
+     */
+    async rearmRequests() {
+      if (Platform.OS !== 'android') return;
+      for (const {
+        identifier,
+        content,
+      } of await Notifications.getAllScheduledNotificationsAsync()) {
+        const { weekday, hour, minute, title } = parseRequest({ identifier, content });
+        // An inexact alarm of this hour or the last may be about to fire; re-arming would skip it.
+        if ((clock.getLocalTime().hour - hour + 24) % 24 <= 1) continue;
+        await Notifications.scheduleNotificationAsync({
+          identifier,
+          content: createContent(title, content.data.request),
+          trigger: createTrigger(weekday, hour, minute),
+        });
+      }
     },
 
     async cancel(ids) {

@@ -13,15 +13,15 @@ export const systemUi = {
     return setBackgroundColorAsync(backgroundColor);
   },
 
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isEnabled
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // The package skips a repeated prevent call, but a recreated Activity needs the flag again.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
   },
 
   setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),

@@ -30,11 +30,13 @@ export function createAppStore(services) {
       deletedRoutines: [],
       /** The day records loaded so far, by dateKey. */
       dayRecords: {},
+      /** The date that Home shows; null follows today. */
+      homeDateKey: null,
 
       localTime: services.clock.getLocalTime(),
       locale: services.deviceInfo.getLocale(),
       fontScale: services.deviceInfo.getFontScale(),
-      isAppActive: services.appState.currentState !== 'background',
+      isAppActive: true,
 
       isAuthenticated: false,
       /** 'available', 'missing' or 'unreadable'. */

@@ -78,5 +78,9 @@ export function createDayActions(context) {
     await writeDayRecord(context, dateKey, (dayRecord) => ({ ...dayRecord, checkIn }));
   }
 
-  return { loadDayRecords, loadHistoryPage, discardUnreadableDay, saveCheckIn };
+  function setHomeDate(homeDateKey) {
+    context.set({ homeDateKey });
+  }
+
+  return { setHomeDate, loadDayRecords, loadHistoryPage, discardUnreadableDay, saveCheckIn };
 }

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { ignoreError } from '../domain/errors';
 import { exceedsBackgroundTimeout } from '../domain/lock';
+import { isLateNight } from '../domain/routines';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
@@ -12,7 +13,11 @@ export function createLifecycleActions({ services, set, get }) {
     const previous = get().localTime;
     const localTime = clock.getLocalTime();
     if (shallow(previous, localTime)) return;
-    set({ localTime });
+    // Home returns to today at midnight, and again in the morning after a late night.
+    const isNewDay =
+      localTime.dateKey !== previous.dateKey ||
+      isLateNight(localTime.hour) !== isLateNight(previous.hour);
+    set({ localTime, homeDateKey: isNewDay ? null : get().homeDateKey });
     if (localTime.timeZone !== previous.timeZone) await get().actions.reconcileReminders();
   }
 
@@ -53,7 +58,8 @@ export function createLifecycleActions({ services, set, get }) {
   /** Loads stored state and subscribes to system events. Returns the unsubscribe function. */
   function startApp() {
     const { actions } = get();
-    actions.loadStoredState();
+    set({ isAppActive: appState.currentState !== 'background' });
+    actions.loadStoredState().then(actions.rearmReminders);
     actions.refreshLockState();
     actions.deleteTemporaryPhotos().catch(ignoreError);
 
@@ -63,6 +69,8 @@ export function createLifecycleActions({ services, set, get }) {
       notifier.addResponseListener((routineId) => set({ tappedReminderRoutineId: routineId })),
     ];
     return function stopApp() {
+      // Android can remount the app with a new store, under which a restore must not finish.
+      actions.cancelBackupJob();
       clearInterval(clockTimer);
       subscriptions.forEach((subscription) => subscription.remove());
     };

@@ -28,6 +28,8 @@ export function createLoadActions({ services, set, get, enqueueWrite }) {
   }
 
   async function eraseAllData() {
+    // A restore under the lock screen would otherwise bring data back with the lock off.
+    await get().actions.cancelBackupJob();
     set({ ...INITIAL_BACKUP_STATE, tappedReminderRoutineId: null });
     try {
       await enqueueWrite(() => deleteStoredData().finally(reloadState));

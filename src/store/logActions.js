@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { findRoutineLog, getDayPhotos, subtractPhotos } from '../domain/dayRecords';
 import { AppError } from '../domain/errors';
-import { upsertById } from '../domain/lists';
 import { applyLogDraft, createLog } from '../domain/logs';
 import { assertLoggableDate, writeDayRecord } from './dayActions';
 import { deletePhotoFiles, DRAFT_DIRECTORY_NAME } from './photoActions';
@@ -33,21 +32,18 @@ export function createLogActions(context) {
     }
   }
 
-  function buildLog(routine, dateKey, draft, replacedLog) {
-    const id = replacedLog?.id ?? createUuid();
-    const createdAt = replacedLog?.createdAt ?? clock.getNow().toISOString();
-    return createLog({ id, routine, dateKey, createdAt, draft });
+  function buildLog(routine, dateKey, draft) {
+    const createdAt = clock.getNow().toISOString();
+    return createLog({ id: createUuid(), routine, dateKey, createdAt, draft });
   }
 
-  /** `replacedLogId` must name the routine's existing log on `dateKey`, if it has one. */
-  async function saveLog({ routine, dateKey, draft, replacedLogId }) {
+  async function saveLog({ routine, dateKey, draft }) {
     assertLoggableDate(clock, dateKey);
     await writeLogs(dateKey, (dayRecord) => {
-      const existingLog = findRoutineLog(dayRecord, routine.id);
-      if (existingLog && existingLog.id !== replacedLogId) {
+      if (findRoutineLog(dayRecord, routine.id)) {
         throw new AppError('logExists', `routine ${routine.id} already has a log on ${dateKey}`);
       }
-      return upsertById(dayRecord.logs, buildLog(routine, dateKey, draft, existingLog));
+      return [...dayRecord.logs, buildLog(routine, dateKey, draft)];
     });
   }
 

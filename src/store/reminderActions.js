@@ -21,6 +21,7 @@ export function createReminderActions(context) {
   const { set, get } = context;
   const { clock, notifier } = context.services;
   const enqueueReconcile = createSerialQueue();
+  let hasPrompted = false;
 
   /** Returns each request with its new `id`, which is null if scheduling failed. */
   async function scheduleRequests(requests) {
@@ -42,7 +43,9 @@ export function createReminderActions(context) {
 
   /** Returns the ids of the routines whose reminder could not be scheduled. */
   async function synchronizeRequests() {
-    const notificationPermission = await notifier.getPermissionStatus();
+    const status = await notifier.getPermissionStatus();
+    // Android allows a second prompt, so it reports the first refusal as undetermined.
+    const notificationPermission = hasPrompted && status !== 'granted' ? 'denied' : status;
     set({ notificationPermission });
 
     const plan = planReminderRequests(get().routines, notifier.maxRequestCount);
@@ -79,25 +82,35 @@ export function createReminderActions(context) {
     });
   }
 
+  function rearmReminders() {
+    return enqueueReconcile(notifier.rearmRequests).catch(ignoreError);
+  }
+
   async function requestNotificationPermission() {
     await notifier.requestPermission().catch(ignoreError);
+    hasPrompted = true;
     await reconcileReminders();
   }
 
   /** Clears the tapped reminder and returns its `{ routineId, dateKey }`, or null if deleted. */
   async function consumeTappedReminder() {
-    const { tappedReminderRoutineId: routineId, routines, actions } = get();
+    const routineId = get().tappedReminderRoutineId;
     set({ tappedReminderRoutineId: null });
-    const routine = routines.find(({ id }) => id === routineId);
-    if (!routine) return null;
-
     const { dateKey, hour } = clock.getLocalTime();
     const yesterdayDateKey = shiftDateKey(dateKey, -1);
-    await actions.loadDayRecords([dateKey, yesterdayDateKey]);
+    await get().actions.loadDayRecords([dateKey, yesterdayDateKey]);
+
+    const routine = get().routines.find(({ id }) => id === routineId);
+    if (!routine) return null;
     const yesterdayRecord = get().dayRecords[yesterdayDateKey];
     const isForYesterday = getLateNightRoutines([routine], yesterdayRecord, hour).length > 0;
     return { routineId, dateKey: isForYesterday ? yesterdayDateKey : dateKey };
   }
 
-  return { reconcileReminders, requestNotificationPermission, consumeTappedReminder };
+  return {
+    reconcileReminders,
+    rearmReminders,
+    requestNotificationPermission,
+    consumeTappedReminder,
+  };
 }

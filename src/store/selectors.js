@@ -21,3 +21,13 @@ export function selectHasLoadedLogs(state) {
 export function selectIsBackupJobRunning(state) {
   return state.backupJob?.status === 'running';
 }
+
+export function selectCanOpenReminder(state) {
+  return (
+    state.tappedReminderRoutineId !== null &&
+    // A tap can be reported before the foreground event that decides whether to lock.
+    state.isAppActive &&
+    !selectIsLocked(state) &&
+    !selectIsBackupJobRunning(state)
+  );
+}

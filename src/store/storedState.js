@@ -52,6 +52,7 @@ export async function readStoredState(services) {
     ...passcodeState,
     ...(await readSettingsState(services.storage, passcodeState.passcodeStatus)),
     localTime: services.clock.getLocalTime(),
+    homeDateKey: null,
     repository: null,
   };
   const { dateKey } = state.localTime;

@@ -110,6 +110,20 @@ describe('a fresh install on real storage', () => {
   });
 });
 
+describe('a double tap on Save', () => {
+  it('does not reach the tab bar below', async () => {
+    page = await preview.openPage({ query: { scenario: 'sample' } });
+    await pressButtons('Edit check-in');
+    const { x, y, width, height } = await page.getByLabel('Save check-in').boundingBox();
+    await page.clock.pauseAt('2027-01-08T10:00:00Z');
+    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+      await page.mouse.click(x + width * 0.6, y + height / 2);
+      await page.getByLabel('Save check-in').waitFor({ state: 'detached' });
+    }
+    expect(await page.getByRole('tab', { selected: true }).innerText()).toContain('Home');
+  });
+});
+
 describe('dragging', () => {
   beforeEach(async () => {
     page = await preview.openPage({ query: { scenario: 'sample' } });

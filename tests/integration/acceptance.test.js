@@ -194,7 +194,7 @@ describe('9. reminder', () => {
       screen.getByTestId('time-picker'),
       'valueChange',
       {},
-      new Date(`${TODAY}T21:00`),
+      new Date(`${TODAY}T21:00Z`),
     );
     await pressButton('Save routine');
     expect(notifier.getDueRequests(new Date(`${TODAY}T21:00`))).toMatchObject([

@@ -64,6 +64,13 @@ describe('connecting', () => {
     expectHeading('A copy in your own Drive');
   });
 
+  it('can be left while sign-in is pending', async () => {
+    services.driveAuth.signIn = () => new Promise(() => {});
+    await openBackupScreen();
+    await pressButtons('Connect Google Drive', 'Back', 'Stop and leave');
+    expect(screen.getByLabelText('Google Drive backup, Not connected')).toBeOnTheScreen();
+  });
+
   it('is unavailable in a build without client ids', async () => {
     services.driveAuth.isConfigured = false;
     await openBackupScreen();
@@ -154,6 +161,17 @@ describe('restoring', () => {
     expect((await readStoredData(services)).photoBytes).toEqual([
       getDriveFiles(services, 'photo-')[0].bytes,
     ]);
+  });
+
+  it('stops when the app is remounted', async () => {
+    await launchConnected();
+    await pressButton('Back up now');
+    const metadata = services.storage.values.get('storageMetadata');
+    services.driveClient.delayMs = 5000;
+    await restoreBackup();
+    await relaunchApp(services);
+    await advanceTime(services, 60_000);
+    expect(services.storage.values.get('storageMetadata')).toBe(metadata);
   });
 
   it('opens without the lock after a reinstall', async () => {

@@ -62,6 +62,13 @@ describe('after midnight', () => {
     expect(await readStoredLogs(services)).toMatchObject([{ date: TODAY, version: 'light' }]);
   });
 
+  it('shows today again when the app resumes in the morning', async () => {
+    const services = await launchApp({ routines, now: `${SATURDAY}T00:40` });
+    await pressButton(/^Still Friday for you/);
+    await suspendAndResume(services, 480 * MINUTE_MS);
+    expect(screen.getByText('Saturday, January 9')).toBeOnTheScreen();
+  });
+
   it('stops offering yesterday at 04:00', async () => {
     await launchApp({ routines, now: `${SATURDAY}T04:00` });
     expect(screen.queryByText(/^Still Friday/)).not.toBeOnTheScreen();

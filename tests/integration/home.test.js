@@ -61,6 +61,11 @@ describe('one-tap logging', () => {
     expect(await readStoredLogs(services)).toHaveLength(1);
   });
 
+  it('does not open the log on the second tap of a double tap', async () => {
+    await doublePressButton('Log Evening skin as Full', 180);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('opens the log once it exists', async () => {
     await pressButtons('Log Evening skin as Full', 'Open log for Evening skin');
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();

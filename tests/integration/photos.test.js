@@ -3,6 +3,7 @@ import { buildLog, buildPhoto } from '../../dev/sampleData/history';
 import { createSampleImageBytes, createSampleImageUri } from '../../dev/sampleData/images';
 import { buildRoutine } from '../../dev/sampleData/routines';
 import {
+  emitSystemEvent,
   fillField,
   launchApp,
   pressButton,
@@ -44,6 +45,15 @@ describe('adding photos', () => {
     await pressButtons('Take photo', 'Capture photo', 'Retake', 'Flip camera', 'Capture photo');
     await pressButtons('Use photo', 'Finish Light');
     expect((await readStoredData(services)).photoBytes).toEqual([createSampleImageBytes(1)]);
+  });
+
+  it('waits for a running import before saving', async () => {
+    const { photoSources } = services;
+    let finishPicking;
+    photoSources.pickImageUris = () => new Promise((resolve) => (finishPicking = resolve));
+    await pressButtons('Choose photo', 'Finish Light');
+    await emitSystemEvent(() => finishPicking([createSampleImageUri(0)]));
+    expect((await readStoredData(services)).photoBytes).toEqual([createSampleImageBytes(0)]);
   });
 
   it('stops at 4 photos', async () => {

@@ -65,6 +65,14 @@ describe('scheduling', () => {
     expect(getScheduledWeekdays()).toEqual([5]);
   });
 
+  it('keeps its own days when the days of the routine pass through them', async () => {
+    await chooseRoutineAction('Edit');
+    for (const name of ['Remind on Monday', 'Monday', 'Monday'])
+      await pressControl('checkbox', name);
+    await pressButton('Save routine');
+    expect(getScheduledWeekdays()).toEqual([5]);
+  });
+
   it('requires a reminder day', async () => {
     await chooseRoutineAction('Edit');
     await pressControl('checkbox', 'Remind on Monday');
@@ -130,6 +138,14 @@ describe('permission', () => {
     expect(notifier.promptCount).toBe(0);
     await setSwitchValue('Reminder', true);
     expect(notifier.promptCount).toBe(1);
+  });
+
+  it('shows the settings hint after a refusal that allows another prompt', async () => {
+    await launchWithPermission('undetermined', { routines: [buildRoutine()] });
+    notifier.promptAnswer = 'undetermined';
+    await chooseRoutineAction('Edit');
+    await setSwitchValue('Reminder', true);
+    expect(screen.getByText('Notifications off in system settings')).toBeOnTheScreen();
   });
 
   it('does not block saving when denied', async () => {
@@ -204,6 +220,22 @@ describe('tapping a reminder', () => {
     await pressButtons('Log Evening skin as Full', 'Open log for Evening skin');
     await tapReminder();
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet', async () => {
+    await launchWithPermission('granted');
+    await pressButton('Choose a day');
+    await tapReminder();
+    expect(screen.getByText('Today · Skincare')).toBeOnTheScreen();
+  });
+
+  it('returns to the logged day when Home was showing another', async () => {
+    await launchWithPermission('granted');
+    await pressButton('Choose a day');
+    await pressControl('radio', 'Yesterday');
+    await tapReminder();
+    await pressButton('Finish Light');
+    expect(screen.getByLabelText(/^Evening skin, Light done/)).toBeOnTheScreen();
   });
 
   it('stays on Home for a deleted routine', async () => {

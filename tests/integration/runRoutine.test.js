@@ -83,6 +83,32 @@ describe('Run Routine', () => {
   });
 });
 
+describe('changing a Light log to Full', () => {
+  async function changeToFull(log) {
+    await openRoutine([log]);
+    await pressButtons('Complete Full', 'Save as Full');
+    return (await readStoredLogs(services))[0];
+  }
+
+  it('records every step when all Light steps were done', async () => {
+    const log = await changeToFull(buildLog(routine, TODAY, { version: 'light' }));
+    expect(log.stepsDone).toHaveLength(5);
+  });
+
+  it('keeps a partly checked list', async () => {
+    const checkedStepIds = [routine.steps[1].id];
+    const log = await changeToFull(buildLog(routine, TODAY, { version: 'light', checkedStepIds }));
+    expect(log.stepsDone).toEqual(checkedStepIds);
+  });
+
+  it('scores from the snapshot of the log when the routine has changed', async () => {
+    const log = await changeToFull(
+      buildLog({ ...routine, points: 9 }, TODAY, { version: 'light' }),
+    );
+    expect(log.pointsEarned).toBe(9);
+  });
+});
+
 describe('logging again', () => {
   const log = buildLog(routine, TODAY, { note: 'Dry skin', photos: [buildPhoto(TODAY)] });
 

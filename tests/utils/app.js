@@ -1,13 +1,14 @@
 import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
-import { DeviceEventEmitter, View } from 'react-native';
+import { DeviceEventEmitter, Platform, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { createSampleImageUri } from '../../dev/sampleData/images';
 import { App } from '../../src/App';
 import { createSeededServices } from './services';
 
-const SETTLE_STEP_MS = 20;
+// Together longer than the double tap interval, so that each helper call is a separate tap.
+const SETTLE_STEP_MS = 400;
 const SETTLE_STEP_COUNT = 3;
 
 function FakeCameraView({ ref, facing, onCameraReady }) {
@@ -70,14 +71,15 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function doublePressButton(name) {
+export async function doublePressButton(name, intervalMs = 0) {
   const button = screen.getByRole('button', { name });
   fireEvent.press(button);
-  return sendEvent(button, 'press');
+  if (intervalMs > 0) await advanceTimers(intervalMs);
+  await sendEvent(button, 'press');
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export function fillField(label, text) {

@@ -31,6 +31,9 @@ function ConnectedCard() {
   const { createBackup } = useActions();
   const { formatTimestamp } = useDateFormatter();
   const lastBackupAt = useAppStore((state) => state.settings.lastBackupAt);
+  const isDriveEmpty = useAppStore(
+    ({ backupList }) => backupList.status === 'ready' && backupList.backups.length === 0,
+  );
   // Onboarding and the load-error screen have no data to back up.
   const canBackUp = useAppStore(
     (state) => state.loadStatus === 'ready' && state.settings.onboarded,
@@ -42,7 +45,11 @@ function ConnectedCard() {
         icon="cloud-download-outline"
         colors={light}
         title="Connected to Google Drive"
-        message="Choose a backup below to restore it."
+        message={
+          isDriveEmpty
+            ? 'There is nothing to restore here. To try another Google account, disconnect first.'
+            : 'Choose a backup below to restore it.'
+        }
       />
     );
   }
@@ -52,9 +59,9 @@ function ConnectedCard() {
       colors={light}
       title="Connected to Google Drive"
       message={
-        lastBackupAt
+        lastBackupAt && !isDriveEmpty
           ? `Last backup: ${formatTimestamp(lastBackupAt)}`
-          : 'This phone hasn’t been backed up yet.'
+          : 'This phone hasn’t been backed up here yet.'
       }
     >
       <Button label="Back up now" onPress={createBackup} />

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/usePalette';
+import { selectCanOpenReminder } from '../../store/selectors';
 import { durationMs, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -12,6 +15,13 @@ import { Scrim } from './Scrim';
 export function Sheet({ title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const canOpenReminder = useAppStore(selectCanOpenReminder);
+
+  // A tapped reminder waits until no overlay is open, and a sheet holds no input to lose.
+  useEffect(() => {
+    if (canOpenReminder) onClose();
+  }, [canOpenReminder, onClose]);
+
   return (
     <Overlay onClose={onClose}>
       <View style={[styles.container, { paddingTop: insets.top + spacing.lg }]}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createStylesHook, usePalette } from '../../hooks/usePalette';
 import { durationMs, MIN_TARGET_SIZE, radius } from '../../styles/spacing';
 import { Icon } from '../common/Icon';
@@ -11,13 +12,18 @@ export function QuickLogButton({ label, version, isLogged, onPress }) {
   const styles = useStyles();
   const palette = usePalette();
   const [wasLoggedAtMount] = useState(isLogged);
+  const isIgnoringTaps = useDoubleTapGuard(isLogged);
   const fillColor = palette[version].text;
   const isRest = version === 'skipped';
   const idleIconColor = isRest ? fillColor : palette.textMuted;
   const iconColor = isLogged ? palette.surface : idleIconColor;
 
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.button, !isLogged && styles.outline]}>
+    <Touchable
+      label={label}
+      onPress={() => isIgnoringTaps || onPress()}
+      style={[styles.button, !isLogged && styles.outline]}
+    >
       {isLogged && (
         <Animated.View
           entering={wasLoggedAtMount ? undefined : ZoomIn.duration(durationMs.medium)}

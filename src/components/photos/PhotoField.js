@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import { useServices } from '../../hooks/useAppStore';
-import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
@@ -21,9 +20,9 @@ const ERROR_MESSAGES = {
     'That photo couldn’t be opened from your library. Try another one; your note still saves.',
 };
 
-export function PhotoField({ form, dateKey }) {
+/** `draft` is the `draftPhotos` of useLogForm. */
+export function PhotoField({ draft, dateKey }) {
   const { systemUi } = useServices();
-  const draft = useDraftPhotos(form);
   const [viewedIndex, setViewedIndex] = useState(null);
 
   function renderAddControls() {

@@ -43,6 +43,11 @@ export function ReminderField({ form, routineId }) {
     [getValues, setValue],
   );
 
+  function changeDays(days) {
+    setValue('hasCustomReminderDays', true);
+    field.onChange({ ...reminder, days });
+  }
+
   function toggleReminder(enabled) {
     const { timeOfDay, days } = getValues();
     field.onChange({
@@ -71,11 +76,7 @@ export function ReminderField({ form, routineId }) {
           {!isRequestingPermission && <NotificationsOffNotice />}
           <Divider />
           <ReminderTime hour={reminder.hour} minute={reminder.minute} onChange={changeTime} />
-          <WeekdayPicker
-            days={reminder.days}
-            labelPrefix="Remind on "
-            onChange={(days) => field.onChange({ ...reminder, days })}
-          />
+          <WeekdayPicker days={reminder.days} labelPrefix="Remind on " onChange={changeDays} />
           {fieldState.error && <FieldError message={fieldState.error.message} />}
           <RequestLimitNotice routineId={routineId} reminder={reminder} />
         </>

@@ -22,7 +22,7 @@ export function ReminderTime({ hour, minute, onChange }) {
     (_event, date) => {
       // Android shows a dialog that ends with one value; iOS shows an inline wheel.
       if (Platform.OS === 'android') setIsOpen(false);
-      onChange({ hour: date.getHours(), minute: date.getMinutes() });
+      onChange({ hour: date.getUTCHours(), minute: date.getUTCMinutes() });
     },
     [onChange],
   );
@@ -46,7 +46,9 @@ export function ReminderTime({ hour, minute, onChange }) {
         <TimePicker
           mode="time"
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          value={new Date(2020, 0, 15, hour, minute)}
+          // UTC, because Hermes and the native picker can disagree about the local offset.
+          timeZoneName="UTC"
+          value={new Date(Date.UTC(2020, 0, 15, hour, minute))}
           is24Hour={uses24HourClock}
           themeVariant={colorScheme}
           onValueChange={handleValueChange}

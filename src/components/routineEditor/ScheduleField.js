@@ -1,6 +1,5 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { TIME_OF_DAY_LABELS } from '../../copy/labels';
-import { followRoutineDays } from '../../domain/reminders';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/ErrorText';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -10,9 +9,11 @@ export function ScheduleField({ control }) {
   const { field: timeOfDayField } = useController({ control, name: 'timeOfDay' });
   const { field: daysField, fieldState } = useController({ control, name: 'days' });
   const { field: reminderField } = useController({ control, name: 'reminder' });
+  const hasCustomReminderDays = useWatch({ control, name: 'hasCustomReminderDays' });
 
   function changeDays(days) {
-    reminderField.onChange(followRoutineDays(reminderField.value, daysField.value, days));
+    const reminder = reminderField.value;
+    if (reminder && !hasCustomReminderDays) reminderField.onChange({ ...reminder, days });
     daysField.onChange(days);
   }
 

@@ -17,7 +17,7 @@ export function NotificationsOffNotice() {
   return (
     <Notice
       icon="notifications-off-outline"
-      title={NOTIFICATIONS_OFF_TEXT}
+      title={permission === 'denied' ? NOTIFICATIONS_OFF_TEXT : 'Notifications aren’t on yet'}
       message="Your reminders start as soon as you allow them."
       action={action}
       isAnnounced

@@ -12,84 +12,82 @@ import { VERSION_LABELS } from '../../copy/labels';
 import { getLogConfirmation } from '../../copy/logText';
 import { findRoutineLog } from '../../domain/dayRecords';
 import { getGuidance } from '../../domain/guidance';
-import { getLogFormValues } from '../../domain/logs';
+import { createRoutineSnapshot } from '../../domain/logs';
 import { calculatePoints } from '../../domain/points';
-import { logFormSchema } from '../../domain/schemas/forms';
 import { useActions, useRoutine, useServices } from '../../hooks/useAppStore';
 import { useDayRecord } from '../../hooks/useDayRecords';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useScreenForm } from '../../hooks/useScreenForm';
+import { useLogForm } from '../../hooks/useLogForm';
 
-function getReplaceDialog(existingLog, version) {
+function getUpdateDialog(log, version) {
   return {
     title: 'Update this day’s log?',
-    message: `It’s logged as ${VERSION_LABELS[existingLog.version]} now. The note and photos shown here stay with it.`,
+    message: `It’s logged as ${VERSION_LABELS[log.version]} now. The note and photos shown here stay with it.`,
     confirmLabel: `Save as ${VERSION_LABELS[version]}`,
   };
 }
 
 export function RunRoutineScreen({ navigation, route }) {
   const { routineId, dateKey } = route.params;
-  const { saveLog } = useActions();
+  const { saveLog, updateLog, setHomeDate } = useActions();
   const { haptics } = useServices();
   const { requestConfirmation, showToast } = useFeedback();
-  const routine = useRoutine(routineId);
   const dayRecord = useDayRecord(dateKey);
   const guidance = getGuidance(dayRecord.checkIn);
-  // Fixed at mount: only the log whose note and photos fill this form may be replaced.
-  const [existingLog] = useState(() => findRoutineLog(dayRecord, routineId));
-  const [selectedVersion, setSelectedVersion] = useState(existingLog?.version ?? guidance.version);
-  const { form, submitForm, submitCount, isSaving, saveError, closeScreen } = useScreenForm({
-    schema: logFormSchema,
-    defaultValues: getLogFormValues(existingLog),
-  });
+  // Fixed at mount, so that the screen does not change while it closes after a save.
+  const [routine] = useState(useRoutine(routineId));
+  const [log] = useState(findRoutineLog(dayRecord, routineId));
+  const { routineName, category, routinePoints, steps } = log ?? createRoutineSnapshot(routine);
+  const logForm = useLogForm({ log, suggestedVersion: guidance.version });
+  const { control } = logForm.form;
 
-  function finishRoutine(version) {
-    return submitForm(async (values) => {
-      if (existingLog && !(await requestConfirmation(getReplaceDialog(existingLog, version))))
-        return;
-      const draft = { ...values, version };
-      await saveLog({ routine, dateKey, draft, replacedLogId: existingLog?.id });
-      haptics.playSuccess();
-      showToast(getLogConfirmation(version, calculatePoints(routine.points, version)));
-      // A reminder can open this screen above another form, whose draft must stay.
-      const isAboveTabs = navigation.getState().index === 1;
-      closeScreen(isAboveTabs ? StackActions.popTo('Tabs', { screen: 'Home' }) : undefined);
-    });
+  async function saveDraft(draft) {
+    if (log) {
+      if (!(await requestConfirmation(getUpdateDialog(log, draft.version)))) return;
+      await updateLog({ dateKey, logId: log.id, draft });
+    } else {
+      await saveLog({ routine, dateKey, draft });
+    }
+    haptics.playSuccess();
+    showToast(getLogConfirmation(draft.version, calculatePoints(routinePoints, draft.version)));
+    setHomeDate(dateKey);
+    // A reminder can open this screen above another form, whose draft must stay.
+    const isAboveTabs = navigation.getState().index === 1;
+    logForm.closeScreen(isAboveTabs ? StackActions.popTo('Tabs', { screen: 'Home' }) : undefined);
   }
 
   const footer = (
     <FinishButtons
-      selectedVersion={selectedVersion}
-      routinePoints={routine.points}
-      isBusy={isSaving}
-      onFinish={finishRoutine}
+      selectedVersion={logForm.version}
+      routinePoints={routinePoints}
+      isBusy={logForm.isSaving}
+      onFinish={(version) => logForm.submitLog(version, saveDraft)}
     />
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={routine.name} onClose={navigation.goBack} />}
+      header={<ScreenHeader title={routineName} onClose={navigation.goBack} />}
       footer={footer}
-      footerError={saveError}
-      submitCount={submitCount}
+      footerError={logForm.saveError}
+      submitCount={logForm.submitCount}
     >
-      <LogSubtitle dateKey={dateKey} category={routine.category} />
+      <LogSubtitle dateKey={dateKey} category={category} />
       <VersionTiles
-        steps={routine.steps}
-        routinePoints={routine.points}
-        value={selectedVersion}
-        suggestedVersion={existingLog ? null : guidance.version}
-        onChange={setSelectedVersion}
+        steps={steps}
+        routinePoints={routinePoints}
+        value={logForm.version}
+        suggestedVersion={log ? null : guidance.version}
+        onChange={logForm.selectVersion}
       />
       <AppText variant="small" tone="textMuted" isCentered>
-        {existingLog
-          ? `You logged this as ${VERSION_LABELS[existingLog.version]}. You can change it here.`
+        {log
+          ? `You logged this as ${VERSION_LABELS[log.version]}. You can change it here.`
           : getSuggestionReason(guidance)}
       </AppText>
-      <VersionSteps control={form.control} steps={routine.steps} version={selectedVersion} />
-      <LogNoteField control={form.control}>
-        <PhotoField form={form} dateKey={dateKey} />
+      <VersionSteps control={control} steps={steps} version={logForm.version} />
+      <LogNoteField control={control}>
+        <PhotoField draft={logForm.draftPhotos} dateKey={dateKey} />
       </LogNoteField>
     </Screen>
   );

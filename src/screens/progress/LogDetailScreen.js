@@ -9,12 +9,10 @@ import { LogNoteField, LogSubtitle, VersionSteps } from '../../components/logs/L
 import { VersionTiles } from '../../components/logs/VersionTiles';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { findRoutineLog } from '../../domain/dayRecords';
-import { getLogFormValues } from '../../domain/logs';
-import { logFormSchema } from '../../domain/schemas/forms';
 import { useActions, useRoutine } from '../../hooks/useAppStore';
 import { useDayRecord } from '../../hooks/useDayRecords';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useScreenForm } from '../../hooks/useScreenForm';
+import { useLogForm } from '../../hooks/useLogForm';
 import { spacing } from '../../styles/spacing';
 
 const DELETE_DIALOG = {
@@ -33,17 +31,22 @@ export function LogDetailScreen({ navigation, route }) {
   // Fixed at mount, so that the screen still renders while it closes after a delete.
   const [log] = useState(() => findRoutineLog(dayRecord, routineId));
   const isRoutineDeleted = !useRoutine(routineId);
-  const [version, setVersion] = useState(log.version);
-  const { form, submitForm, runSave, submitCount, isSaving, saveError, closeScreen } =
-    useScreenForm({
-      schema: logFormSchema,
-      defaultValues: getLogFormValues(log),
-      hasOtherChanges: version !== log.version,
-    });
+  const {
+    form,
+    version,
+    draftPhotos,
+    selectVersion,
+    submitLog,
+    runSave,
+    submitCount,
+    isSaving,
+    saveError,
+    closeScreen,
+  } = useLogForm({ log });
   const photos = useWatch({ control: form.control, name: 'photos' });
 
-  async function saveChanges(values) {
-    await updateLog({ dateKey, logId: log.id, draft: { ...values, version } });
+  async function saveChanges(draft) {
+    await updateLog({ dateKey, logId: log.id, draft });
     showToast('Changes saved');
     closeScreen();
   }
@@ -69,7 +72,11 @@ export function LogDetailScreen({ navigation, route }) {
   );
 
   const footer = (
-    <Button label="Save changes" isBusy={isSaving} onPress={() => submitForm(saveChanges)} />
+    <Button
+      label="Save changes"
+      isBusy={isSaving}
+      onPress={() => submitLog(version, saveChanges)}
+    />
   );
 
   return (
@@ -86,11 +93,11 @@ export function LogDetailScreen({ navigation, route }) {
         steps={log.steps}
         routinePoints={log.routinePoints}
         value={version}
-        onChange={setVersion}
+        onChange={selectVersion}
       />
       <VersionSteps control={form.control} steps={log.steps} version={version} />
       <Card title="Photos" accessory={compareButton}>
-        <PhotoField form={form} dateKey={dateKey} />
+        <PhotoField draft={draftPhotos} dateKey={dateKey} />
       </Card>
       <LogNoteField control={form.control} />
     </Screen>

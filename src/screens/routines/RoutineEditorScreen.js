@@ -12,6 +12,7 @@ import { REMINDER_UNSCHEDULED_MESSAGE } from '../../copy/errorText';
 import { WEEKDAYS } from '../../domain/enums';
 import { MAX_ROUTINE_NAME_LENGTH } from '../../domain/limits';
 import { sortByOrder } from '../../domain/lists';
+import { hasCustomReminderDays } from '../../domain/reminders';
 import { routineFormSchema } from '../../domain/schemas/forms';
 import { useActions, useRoutine } from '../../hooks/useAppStore';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -19,7 +20,13 @@ import { useScreenForm } from '../../hooks/useScreenForm';
 import { createDraftStep } from '../../hooks/useStepEditor';
 
 function getDefaultValues(routine) {
-  if (routine) return { ...routine, steps: sortByOrder(routine.steps) };
+  if (routine) {
+    return {
+      ...routine,
+      steps: sortByOrder(routine.steps),
+      hasCustomReminderDays: hasCustomReminderDays(routine),
+    };
+  }
   return {
     name: '',
     category: 'skincare',
@@ -28,6 +35,7 @@ function getDefaultValues(routine) {
     points: 3,
     steps: [createDraftStep()],
     reminder: null,
+    hasCustomReminderDays: false,
   };
 }
 

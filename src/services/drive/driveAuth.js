@@ -39,8 +39,8 @@ export function createDriveAuth({ clientId, applicationId, secureStore, clock })
   return {
     isConfigured: Boolean(clientId),
 
-    /** Resolves to false if the user closes the browser or declines. */
-    async signIn() {
+    /** Resolves to false if the user closes the browser or declines, or `signal` is aborted. */
+    async signIn(signal) {
       // A plain AuthRequest, because the Google provider adds the profile and email scopes.
       const request = new AuthRequest({
         clientId,
@@ -64,6 +64,7 @@ export function createDriveAuth({ clientId, applicationId, secureStore, clock })
       if (!response.scope?.split(' ').includes(SCOPE)) {
         throw new AppError('scopeDenied', `granted scope "${response.scope}" lacks ${SCOPE}`);
       }
+      if (signal?.aborted) return false;
       await saveTokens(response, response.refreshToken);
       return true;
     },

@@ -65,8 +65,12 @@ export function createBackupActions(context) {
   }
 
   async function connectDrive() {
-    await runJob('connect', {}, async () => {
-      if (!(await driveAuth.signIn())) return;
+    await runJob('connect', {}, async (_context, { signal }) => {
+      // The browser cannot be aborted, so a cancelled job stops waiting for it.
+      const cancellation = new Promise((resolve) =>
+        signal.addEventListener('abort', () => resolve(false)),
+      );
+      if (!(await Promise.race([driveAuth.signIn(signal), cancellation]))) return;
       await get().actions.updateSettings({ driveConnected: true });
     });
     await loadBackupList();

@@ -20,7 +20,7 @@ jest.mock('expo-notifications', () => ({
 let notifier;
 
 beforeEach(() => {
-  notifier = createNotifier(createFakeClock());
+  notifier = createNotifier(createFakeClock(new Date('2027-01-08T09:00')));
 });
 
 /** Schedules a request and returns it as the system reports it. */
@@ -73,6 +73,23 @@ describe('pending requests', () => {
         timeZone: 'Europe/London',
       },
     ]);
+  });
+
+  it('re-arms a request unchanged under its own id, on Android only', async () => {
+    const request = await scheduleSundayRequest();
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+    await notifier.rearmRequests();
+    expect(Notifications.scheduleNotificationAsync.mock.calls.slice(1)).toEqual(
+      Platform.select({ android: [[request]], ios: [] }),
+    );
+  });
+
+  it('does not re-arm a request whose late delivery may be pending', async () => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      await scheduleSundayRequest(),
+    ]);
+    await createNotifier(createFakeClock(new Date('2027-01-10T22:00'))).rearmRequests();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   });
 
   it('cancels each id', async () => {

@@ -15,6 +15,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
 }));
 jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));

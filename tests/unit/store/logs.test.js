@@ -41,7 +41,7 @@ describe('loggable dates', () => {
 });
 
 describe('saving logs', () => {
-  it('refuses a second log unless it names the log that it replaces', async () => {
+  it('refuses a second log of a routine on one date', async () => {
     const { actions } = await createStore();
     await actions.saveLog({ routine, dateKey: TODAY, draft });
     await expect(actions.saveLog({ routine, dateKey: TODAY, draft })).rejects.toMatchObject({

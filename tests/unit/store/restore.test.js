@@ -1,4 +1,9 @@
-import { createBackups, createConnectedStore, restoreLatestBackup } from '../../utils/backup';
+import {
+  createBackups,
+  createConnectedStore,
+  listBackups,
+  restoreLatestBackup,
+} from '../../utils/backup';
 import { getDriveFiles, loadStore, readStoredData } from '../../utils/services';
 
 let source;
@@ -35,6 +40,12 @@ describe('restoreBackup', () => {
     await restoreLatestBackup(target);
     const names = [...storage.values.keys(), ...photoFiles.files.keys()];
     expect(names.filter((name) => name.startsWith(oldGeneration))).toEqual([]);
+  });
+
+  it('is cancelled by an erase', async () => {
+    const [backup] = await listBackups(target.services);
+    await Promise.all([target.actions.restoreBackup({ backup }), target.actions.eraseAllData()]);
+    expect((await readStoredData(target.services)).routines).toEqual([]);
   });
 
   it('refuses a data file over 100 MB without downloading it', async () => {
