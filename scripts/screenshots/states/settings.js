@@ -41,6 +41,13 @@ module.exports = {
   'settings-notifications-denied': { scenario: 'permission-denied', steps: openNotifications },
   'settings-erase': { steps: [openSettings, pressButton(/^Erase all data/)] },
   'settings-load-error': { scenario: 'load-error' },
+  'render-error': {
+    steps: [
+      configureFakes(({ photoFiles }) => delete photoFiles.getFileUri),
+      pressButton(/^Evening skin,/),
+      pressButton('Choose photo'),
+    ],
+  },
 
   'lock-settings-off': { steps: openLockSettings },
   'lock-setup': { steps: [...startLockSetup, enterPasscode('25801')] },

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/usePalette';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { durationMs, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,6 +18,7 @@ export function ConfirmDialog({
   onAnswer,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const handleCancel = () => onAnswer(false);
   useAnnouncement(title);
 
@@ -25,11 +27,15 @@ export function ConfirmDialog({
       <View style={styles.container}>
         <Scrim onPress={handleCancel} />
         <Animated.View entering={FadeIn.duration(durationMs.short)} style={styles.dialog}>
-          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             <AppText variant="heading" role="heading" isCentered>
               {title}
             </AppText>
-            <AppText tone="textMuted" isCentered>
+            <AppText variant={isLargeText ? 'small' : 'body'} tone="textMuted" isCentered>
               {message}
             </AppText>
           </ScrollView>

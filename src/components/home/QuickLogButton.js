@@ -18,10 +18,14 @@ export function QuickLogButton({ label, version, isLogged, onPress }) {
   const idleIconColor = isRest ? fillColor : palette.textMuted;
   const iconColor = isLogged ? palette.surface : idleIconColor;
 
+  function handlePress() {
+    if (!isIgnoringTaps) onPress();
+  }
+
   return (
     <Touchable
       label={label}
-      onPress={() => isIgnoringTaps || onPress()}
+      onPress={handlePress}
       style={[styles.button, !isLogged && styles.outline]}
     >
       {isLogged && (
