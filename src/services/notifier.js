@@ -76,16 +76,14 @@ export function createNotifier(clock) {
      */
     async rearmRequests() {
       if (Platform.OS !== 'android') return;
-      for (const {
-        identifier,
-        content,
-      } of await Notifications.getAllScheduledNotificationsAsync()) {
-        const { weekday, hour, minute, title } = parseRequest({ identifier, content });
+      const currentHour = clock.getLocalTime().hour;
+      for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+        const { id, weekday, hour, minute, title } = parseRequest(request);
         // An inexact alarm of this hour or the last may be about to fire; re-arming would skip it.
-        if ((clock.getLocalTime().hour - hour + 24) % 24 <= 1) continue;
+        if ((currentHour - hour + 24) % 24 <= 1) continue;
         await Notifications.scheduleNotificationAsync({
-          identifier,
-          content: createContent(title, content.data.request),
+          identifier: id,
+          content: createContent(title, request.content.data.request),
           trigger: createTrigger(weekday, hour, minute),
         });
       }

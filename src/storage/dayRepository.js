@@ -54,11 +54,8 @@ export function createDayRepository(storage, generation) {
   }
 
   /** Returns the stored dates, newest first. Launching and saving never call it. */
-  function listDateKeys() {
-    cachedDateKeys ??= readDateKeys().catch((error) => {
-      cachedDateKeys = null;
-      throw error;
-    });
+  async function listDateKeys() {
+    cachedDateKeys ??= await readDateKeys();
     return cachedDateKeys;
   }
 

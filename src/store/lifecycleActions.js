@@ -60,7 +60,7 @@ export function createLifecycleActions({ services, set, get }) {
     const { actions } = get();
     set({ isAppActive: appState.currentState !== 'background' });
     actions.loadStoredState().then(actions.rearmReminders);
-    actions.refreshLockState();
+    actions.refreshBiometricType();
     actions.deleteTemporaryPhotos().catch(ignoreError);
 
     const clockTimer = setInterval(refreshLocalTime, CLOCK_POLL_INTERVAL_MS);

@@ -28,9 +28,13 @@ export function createLockActions({ services, set, get }) {
     }
   }
 
+  async function refreshBiometricType() {
+    set({ biometricType: await biometrics.getEnrolledType().catch(() => null) });
+  }
+
   async function refreshLockState() {
-    const biometricType = await biometrics.getEnrolledType().catch(() => null);
-    set({ biometricType, ...(await readPasscodeState(secureStore)) });
+    await refreshBiometricType();
+    set(await readPasscodeState(secureStore));
   }
 
   /** Shortens a cooldown that a clock change extended. */
@@ -94,6 +98,7 @@ export function createLockActions({ services, set, get }) {
   }
 
   return {
+    refreshBiometricType,
     refreshLockState,
     clampCooldown,
     verifyPasscode,

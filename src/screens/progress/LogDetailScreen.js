@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
@@ -43,7 +42,7 @@ export function LogDetailScreen({ navigation, route }) {
     saveError,
     closeScreen,
   } = useLogForm({ log });
-  const photos = useWatch({ control: form.control, name: 'photos' });
+  const { photos } = draftPhotos;
 
   async function saveChanges(draft) {
     await updateLog({ dateKey, logId: log.id, draft });
