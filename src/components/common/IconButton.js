@@ -1,5 +1,5 @@
 import { createStylesHook } from '../../hooks/usePalette';
-import { MIN_TARGET_SIZE, radius } from '../../styles/spacing';
+import { roundTargetStyle } from '../../styles/spacing';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -14,14 +14,7 @@ export function IconButton({ icon, variant = 'surface', tone, size, style, ...to
 }
 
 const useStyles = createStylesHook((palette) => ({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderColor: palette.border,
-  },
+  button: { ...roundTargetStyle, borderColor: palette.border },
   surface: { backgroundColor: palette.surface, borderWidth: palette.outlineWidth },
   muted: { backgroundColor: palette.surfaceMuted, borderWidth: palette.outlineWidth },
 }));

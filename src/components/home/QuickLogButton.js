@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createStylesHook, usePalette } from '../../hooks/usePalette';
-import { durationMs, MIN_TARGET_SIZE, radius } from '../../styles/spacing';
+import { durationMs, radius, roundTargetStyle } from '../../styles/spacing';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { VersionIcon } from '../version/VersionIcon';
@@ -44,13 +44,7 @@ export function QuickLogButton({ label, version, isLogged, onPress }) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  button: roundTargetStyle,
   outline: { borderWidth: 1.5, borderColor: palette.controlBorder },
   fill: { borderRadius: radius.pill },
 }));

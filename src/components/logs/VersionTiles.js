@@ -82,7 +82,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: 2,
     borderRadius: radius.card,
     borderWidth: 2,
-    borderColor: palette.outlineWidth ? palette.border : palette.surface,
+    borderColor: palette.frame,
     backgroundColor: palette.surface,
     boxShadow: palette.cardShadow,
   },

@@ -54,7 +54,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   arch: {
     borderWidth: palette.outlineWidth || 6,
-    borderColor: palette.outlineWidth ? palette.border : palette.surface,
+    borderColor: palette.frame,
     boxShadow: palette.cardShadow,
     overflow: 'hidden',
   },

@@ -31,7 +31,7 @@ const useStyles = createStylesHook((palette) => ({
     flexDirection: 'row',
     borderRadius: radius.large,
     borderWidth: 2,
-    borderColor: palette.outlineWidth ? palette.border : palette.surface,
+    borderColor: palette.frame,
     boxShadow: palette.cardShadow,
     overflow: 'hidden',
   },
