@@ -73,11 +73,19 @@ describe('adding photos', () => {
     expect(services.photoFiles.files.size).toBe(0);
   });
 
-  it('reports an unreadable image and keeps the readable one', async () => {
-    services.photoSources.pickedUris = ['file:///broken.heic', createSampleImageUri(0)];
-    await pressButton('Choose photo');
-    expect(screen.getByRole('alert')).toHaveTextContent(/A photo couldn’t be added/);
-    expect(screen.getAllByLabelText(/^Open photo/)).toHaveLength(1);
+  describe('when one of two picked images is unreadable', () => {
+    beforeEach(async () => {
+      services.photoSources.pickedUris = ['file:///broken.heic', createSampleImageUri(0)];
+      await pressButton('Choose photo');
+    });
+
+    it('reports the unreadable image', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/A photo couldn’t be added/);
+    });
+
+    it('keeps the readable image', () => {
+      expect(screen.getAllByLabelText(/^Open photo/)).toHaveLength(1);
+    });
   });
 
   it('links to system settings when the camera is denied', async () => {

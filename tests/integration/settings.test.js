@@ -52,9 +52,9 @@ describe('Settings', () => {
     );
   });
 
-  it('shows the version and the non-medical notice in About', async () => {
+  it.each([/Version 1\.0\.0/, /not a medical tool/])('shows %p in About', async (expectedText) => {
     await pressButton(/^About Enoughly/);
-    expect(screen.getAllByText(/Version 1\.0\.0|not a medical tool/)).toHaveLength(2);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('reports an erase that fails', async () => {
